@@ -1,0 +1,9 @@
+export { getDestination, measureBetween } from './distance'
+export { projectToGrid, unprojectFromGrid } from './grids'
+export {
+  SQUARE_SIZE_M,
+  formatSquareRef,
+  getSquareCentre,
+  getSquareOrigin,
+  listNeighbourRefs
+} from './squareRef'

@@ -1,0 +1,145 @@
+import { i18n } from '../../i18n'
+import { loadStoredData } from '../actions'
+import { selectLastAccurateFix } from '../live'
+import { showToast } from '../notices'
+import { selectSettings } from '../settings'
+import { selectResetCount, selectStorageHealth, updateStorageHealth } from '../storage'
+import { selectVisitsByRef } from '../visits'
+import { prepareImport } from './prepareImport'
+import { readStoredData } from './readStoredData'
+import { LIVE_RECORD } from './recordTypes'
+import { createStorageWriter } from './storageWriter'
+
+const FIX_WRITE_INTERVAL_MS = 120_000
+const RETRY_DELAY_MS = 5000
+
+/** The values that are written as soon as they change. */
+function listUnthrottledValues(state) {
+  return [
+    selectVisitsByRef(state),
+    selectSettings(state),
+    selectResetCount(state),
+    ...Object.values(LIVE_RECORD.selectFields(state))
+  ]
+}
+
+function createLoadAction(storedData) {
+  const { settings, live, fix, visitsByRef, damagedEntries, isNewerSchema } = storedData
+  return loadStoredData({
+    settings: { onboarded: storedData.shouldSkipFirstRun, ...settings.fields },
+    live: { ...live.fields, ...fix.fields },
+    visitsByRef,
+    damagedEntries,
+    isNewerSchema
+  })
+}
+
+function getLoadWarning({ isNewerSchema, damagedEntries }) {
+  if (isNewerSchema) return i18n.t('storage.newerSchema')
+  if (damagedEntries.some(({ text }) => text === null)) return i18n.t('storage.unreadable')
+  if (damagedEntries.length > 0) return i18n.t('storage.corrupt')
+  return null
+}
+
+function registerPersistence(persistence) {
+  return (dispatch, getState, extraArgument) => {
+    extraArgument.persistence = persistence
+  }
+}
+
+/** Loads `store` from `storage`, then decides when to write. See docs/storage.md. */
+export function createPersistence({ store, storage, clock }) {
+  let queueTail = Promise.resolve()
+  let queuedWrite = null
+  let writer = null
+  let previousState = null
+  let lastFixWriteMs = -Infinity
+  let isStopped = false
+  let cancelRetry = null
+  let unsubscribe = null
+
+  // Native storage calls can finish out of order. The queue uses promises only, because Android
+  // stops timers in the background.
+  function enqueueTask(task) {
+    const result = queueTail.then(task)
+    queueTail = result.catch(() => {})
+    return result
+  }
+
+  function reportWriteFailure(isNewerSchema) {
+    const message = isNewerSchema ? i18n.t('storage.newerSchema') : i18n.t('storage.writeFailed')
+    store.dispatch(updateStorageHealth({ hasUnsavedChanges: true }))
+    store.dispatch(showToast({ message }))
+  }
+
+  async function writeChanges() {
+    queuedWrite = null
+    if (writer === null || isStopped) return
+    cancelRetry?.()
+    const { hasUnsavedChanges, isNewerSchema } = selectStorageHealth(store.getState())
+    try {
+      await writer.writeChanges()
+      if (hasUnsavedChanges) store.dispatch(updateStorageHealth({ hasUnsavedChanges: false }))
+    } catch {
+      if (!hasUnsavedChanges) reportWriteFailure(isNewerSchema)
+      if (!isNewerSchema && !isStopped) cancelRetry = clock.startTimer(flush, RETRY_DELAY_MS)
+    }
+  }
+
+  /** Resolves once a write of the current state has been attempted. Never rejects. */
+  function flush() {
+    queuedWrite ??= enqueueTask(writeChanges)
+    return queuedWrite
+  }
+
+  function handleStateChange() {
+    const state = store.getState()
+    const previousValues = listUnthrottledValues(previousState)
+    const hasChanged = listUnthrottledValues(state).some(
+      (value, index) => value !== previousValues[index]
+    )
+    // Math.abs covers a clock that was set backwards.
+    const isFixDue =
+      selectLastAccurateFix(state) !== selectLastAccurateFix(previousState) &&
+      Math.abs(clock.getTimeMs() - lastFixWriteMs) >= FIX_WRITE_INTERVAL_MS
+
+    previousState = state
+    if (isFixDue) lastFixWriteMs = clock.getTimeMs()
+    if (hasChanged || isFixDue) flush()
+  }
+
+  async function loadStore() {
+    const storedData = await readStoredData(storage)
+    if (isStopped) return
+
+    const defaultState = store.getState()
+    writer = createStorageWriter({ store, storage, clock, storedData, defaultState })
+    store.dispatch(createLoadAction(storedData))
+    const message = getLoadWarning(storedData)
+    if (message !== null) store.dispatch(showToast({ message }))
+
+    previousState = store.getState()
+    unsubscribe = store.subscribe(handleStateChange)
+  }
+
+  async function importVisits(visits, onProgress = () => {}) {
+    // Preparation waits on timers, so it stays outside the queue, where it would delay other writes.
+    const chunks = await prepareImport(visits, { clock, onProgress })
+    await enqueueTask(async () => {
+      // An unsaved deletion or Clear all must be stored first, or a restart would show both logs.
+      await writer.writeChanges()
+      await writer.writeImport(visits, chunks)
+    })
+    onProgress(1)
+  }
+
+  /** Starts no further write. Call flush() first to keep unsaved changes. */
+  function stop() {
+    isStopped = true
+    unsubscribe?.()
+    cancelRetry?.()
+  }
+
+  store.dispatch(registerPersistence({ flush, importVisits }))
+  return { load: () => enqueueTask(loadStore), flush, stop }
+}

@@ -1,0 +1,12 @@
+/** Returns undefined when `text` is not JSON. */
+export function parseJson(text) {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return undefined
+  }
+}
+
+export function isJsonObject(value) {
+  return typeof value === 'object' && value !== null && !Array.isArray(value)
+}

@@ -1,0 +1,2 @@
+export * from './settingRules'
+export * from './settingsSlice'

@@ -1,0 +1,2 @@
+export * from './storageSlice'
+export * from './storageThunks'

@@ -1,0 +1,2 @@
+export * from './importVisits'
+export * from './visitsSlice'

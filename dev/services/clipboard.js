@@ -1,0 +1,10 @@
+export function createFakeClipboard() {
+  const copiedTexts = []
+
+  return {
+    copiedTexts,
+    copyText(text) {
+      copiedTexts.push(text)
+    }
+  }
+}

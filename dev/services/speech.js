@@ -1,0 +1,13 @@
+export function createFakeSpeech() {
+  const speech = {
+    hasVoice: true,
+    spokenTexts: [],
+
+    async speakText(text) {
+      if (speech.hasVoice) speech.spokenTexts.push(text)
+      return speech.hasVoice
+    }
+  }
+
+  return speech
+}

@@ -1,0 +1,2 @@
+export * from './deviceSlice'
+export * from './permissionActions'

@@ -1,0 +1,10 @@
+export function createFakeNotifier() {
+  const alerts = []
+
+  return {
+    alerts,
+    async showAlert(alert) {
+      alerts.push(alert)
+    }
+  }
+}

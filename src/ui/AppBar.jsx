@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native'
+import { Text, useTheme } from 'react-native-paper'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACE, useStyles } from '../styles'
+import { IconButton } from './IconButton'
+
+export function AppBar({ title, leading, trailing }) {
+  const styles = useStyles(createStyles)
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.root}>
+      <View style={styles.row}>
+        <View style={styles.side}>{leading}</View>
+        <Text
+          role="heading"
+          variant="appBarTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      </View>
+    </SafeAreaView>
+  )
+}
+
+/** Takes IconButton's props. */
+export function AppBarButton(props) {
+  const { colors } = useTheme()
+  return <IconButton color={colors.onAppBar} {...props} />
+}
+
+function createStyles({ colors }) {
+  return StyleSheet.create({
+    root: { backgroundColor: colors.appBar },
+    row: {
+      height: SPACE * 7,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: SPACE / 2
+    },
+    side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
+    trailing: { justifyContent: 'flex-end' },
+    title: { flexShrink: 1, color: colors.onAppBar }
+  })
+}

@@ -1,0 +1,9 @@
+import { Text, useTheme } from 'react-native-paper'
+
+/** Takes the props of Paper's Text. */
+export function SecondaryText({ variant = 'bodyMedium', style, ...textProps }) {
+  const { colors } = useTheme()
+  return (
+    <Text variant={variant} style={[{ color: colors.onSurfaceVariant }, style]} {...textProps} />
+  )
+}

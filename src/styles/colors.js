@@ -40,7 +40,14 @@ export const LIGHT_COLORS = {
   mapSea: '#D5E7F0',
   mapLand: '#F6F3E8',
   mapCoast: '#7FA3B5',
+  mapOutsideLand: '#E2E5E4',
+  mapBorder: '#96608C',
+  mapSeaLabel: '#466A7E',
+  mapMutedSea: '#E3E8E9',
+  mapMutedLand: '#F5F6F6',
+  needed: '#D0DADC',
   visited: '#1E9AA8',
+  onVisited: '#00191D',
   activated: '#F2A900'
 }
 
@@ -84,6 +91,13 @@ export const DARK_COLORS = {
   mapSea: '#0F2430',
   mapLand: '#232B29',
   mapCoast: '#4D7385',
+  mapOutsideLand: '#181D20',
+  mapBorder: '#C096B8',
+  mapSeaLabel: '#6A90A3',
+  mapMutedSea: '#151C1E',
+  mapMutedLand: '#202729',
+  needed: '#364448',
   visited: '#35B5C4',
+  onVisited: '#00191D',
   activated: '#F2A900'
 }

@@ -11,8 +11,9 @@ const noticesSlice = createSlice({
       state.lastToastId += 1
       state.toast = { ...action.payload, id: state.lastToastId }
     },
-    dismissToast(state) {
-      state.toast = null
+    /** The payload is the toast's id, so that a late dismissal does not remove a newer toast. */
+    dismissToast(state, action) {
+      if (state.toast?.id === action.payload) state.toast = null
     },
     /** Payload: { ref, region, country, isLogged }. */
     showNewSquareAlert(state, action) {

@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n'
+import { MINUTE_MS, SECOND_MS } from '../../tools'
 import { loadStoredData } from '../actions'
 import { selectLastAccurateFix } from '../live'
 import { showToast } from '../notices'
@@ -10,8 +11,8 @@ import { readStoredData } from './readStoredData'
 import { LIVE_RECORD } from './recordTypes'
 import { createStorageWriter } from './storageWriter'
 
-const FIX_WRITE_INTERVAL_MS = 120_000
-const RETRY_DELAY_MS = 5000
+const FIX_WRITE_INTERVAL_MS = 2 * MINUTE_MS
+const RETRY_DELAY_MS = 5 * SECOND_MS
 
 /** The values that are written as soon as they change. */
 function listUnthrottledValues(state) {
@@ -34,13 +35,6 @@ function createLoadAction(storedData) {
   })
 }
 
-function getLoadWarning({ isNewerSchema, damagedEntries }) {
-  if (isNewerSchema) return i18n.t('storage.newerSchema')
-  if (damagedEntries.some(({ text }) => text === null)) return i18n.t('storage.unreadable')
-  if (damagedEntries.length > 0) return i18n.t('storage.corrupt')
-  return null
-}
-
 function registerPersistence(persistence) {
   return (dispatch, getState, extraArgument) => {
     extraArgument.persistence = persistence
@@ -58,6 +52,10 @@ export function createPersistence({ store, storage, clock }) {
   let cancelRetry = null
   let unsubscribe = null
 
+  function isRunning() {
+    return writer !== null && !isStopped
+  }
+
   // Native storage calls can finish out of order. The queue uses promises only, because Android
   // stops timers in the background.
   function enqueueTask(task) {
@@ -74,7 +72,7 @@ export function createPersistence({ store, storage, clock }) {
 
   async function writeChanges() {
     queuedWrite = null
-    if (writer === null || isStopped) return
+    if (!isRunning()) return
     cancelRetry?.()
     const { hasUnsavedChanges, isNewerSchema } = selectStorageHealth(store.getState())
     try {
@@ -115,9 +113,6 @@ export function createPersistence({ store, storage, clock }) {
     const defaultState = store.getState()
     writer = createStorageWriter({ store, storage, clock, storedData, defaultState })
     store.dispatch(createLoadAction(storedData))
-    const message = getLoadWarning(storedData)
-    if (message !== null) store.dispatch(showToast({ message }))
-
     previousState = store.getState()
     unsubscribe = store.subscribe(handleStateChange)
   }
@@ -126,6 +121,7 @@ export function createPersistence({ store, storage, clock }) {
     // Preparation waits on timers, so it stays outside the queue, where it would delay other writes.
     const chunks = await prepareImport(visits, { clock, onProgress })
     await enqueueTask(async () => {
+      if (!isRunning()) throw new Error('importVisits must be called between load() and stop()')
       // An unsaved deletion or Clear all must be stored first, or a restart would show both logs.
       await writer.writeChanges()
       await writer.writeImport(visits, chunks)

@@ -3,9 +3,6 @@ import { nanoid } from 'nanoid/non-secure'
 export const SCHEMA_VERSION = 1
 export const SCHEMA_VERSION_KEY = 'schemaVersion'
 
-/** Identifies the key listing in `damagedEntries`. Never stored. */
-export const KEY_LISTING = '*'
-
 // Every other key is `v<schemaVersion>:<kind>:<sequence>:<random suffix>`.
 const KEY_PATTERN = /^v(\d+):(\w+):(\d+):/
 const SUFFIX_LENGTH = 8

@@ -1,4 +1,5 @@
-import { filterKeys, KEY_LISTING, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from './keys'
+import { KEY_LISTING } from '../storage'
+import { filterKeys, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from './keys'
 import { EMPTY_PAGE_TEXT, PAGE_KIND } from './pages'
 import { EMPTY_RECORD_TEXT } from './records'
 import { FIX_RECORD, LIVE_RECORD, SETTINGS_RECORD } from './recordTypes'

@@ -1,11 +1,6 @@
+import { KEY_LISTING } from '../storage'
 import { insertVisits } from '../visits/visitsByRef'
-import {
-  filterKeys,
-  isNewerSchemaKey,
-  KEY_LISTING,
-  SCHEMA_VERSION,
-  SCHEMA_VERSION_KEY
-} from './keys'
+import { filterKeys, isNewerSchemaKey, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from './keys'
 import { PAGE_KIND, parsePages } from './pages'
 import { parseRecord } from './records'
 import { FIX_RECORD, LIVE_RECORD, SETTINGS_RECORD } from './recordTypes'

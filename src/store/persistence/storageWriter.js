@@ -1,6 +1,11 @@
-import { selectResetCount, selectStorageHealth, updateStorageHealth } from '../storage'
+import {
+  selectIsKeyListingUnreadable,
+  selectResetCount,
+  selectStorageHealth,
+  updateStorageHealth
+} from '../storage'
 import { addImportedVisits } from '../visits'
-import { createKeyFactory, KEY_LISTING, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from './keys'
+import { createKeyFactory, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from './keys'
 import { PAGE_KIND } from './pages'
 import { createPageWriter } from './pageWriter'
 import { planReset } from './planReset'
@@ -13,8 +18,9 @@ import { FIX_RECORD, LIVE_RECORD, SETTINGS_RECORD } from './recordTypes'
  * `defaultState` is the state before it was loaded. Calls must not overlap.
  */
 export function createStorageWriter({ store, storage, clock, storedData, defaultState }) {
+  const { isNewerSchema } = storedData
   const createUniqueKey = createKeyFactory(storedData.keys, clock)
-  const knownKeys = new Set(storedData.keys)
+  const knownKeys = new Set([...storedData.keys, ...storedData.pages.map(page => page.key)])
   const settingsWriter = openRecord(SETTINGS_RECORD, storedData.settings)
   let liveWriter = openRecord(LIVE_RECORD, storedData.live)
   let fixWriter = openRecord(FIX_RECORD, storedData.fix)
@@ -37,7 +43,7 @@ export function createStorageWriter({ store, storage, clock, storedData, default
 
   async function commitEntries(entries) {
     if (Object.keys(entries).length === 0) return
-    if (storedData.isNewerSchema) {
+    if (isNewerSchema) {
       throw new Error(`The stored schemaVersion is newer than ${SCHEMA_VERSION} and is read-only`)
     }
     const versionEntry = isVersionMissing ? { [SCHEMA_VERSION_KEY]: String(SCHEMA_VERSION) } : {}
@@ -46,8 +52,8 @@ export function createStorageWriter({ store, storage, clock, storedData, default
   }
 
   /** Repeats a key listing that failed at launch. Resolves to its damaged entries. */
-  async function retryKeyListing(damagedEntries) {
-    if (!damagedEntries.some(({ key }) => key === KEY_LISTING)) return []
+  async function retryKeyListing() {
+    if (!selectIsKeyListingUnreadable(store.getState())) return []
     const listing = await readKeyListing(storage)
     listing.keys.forEach(key => knownKeys.add(key))
     return listing.damagedEntries
@@ -55,7 +61,7 @@ export function createStorageWriter({ store, storage, clock, storedData, default
 
   async function stageReset() {
     const { damagedEntries } = selectStorageHealth(store.getState())
-    const damagedListing = await retryKeyListing(damagedEntries)
+    const damagedListing = await retryKeyListing()
     const plan = planReset(Array.from(knownKeys), damagedEntries)
 
     // Rewriting the settings keeps the valid fields of a corrupt key that the plan removes.
@@ -104,6 +110,8 @@ export function createStorageWriter({ store, storage, clock, storedData, default
     await commitEntries(Object.fromEntries(pages.map(({ key, text }) => [key, text])))
     pages.forEach(({ key, visitsById }) => pageWriter.addStoredPage({ key, visitsById }))
     store.dispatch(addImportedVisits(visits))
+    // pageWriter can detect the deletion of a visit only after it has seen the visit in a state.
+    Object.assign(pendingEntries, pageWriter.collectChanges(store.getState()))
   }
 
   return { writeChanges, writeImport }

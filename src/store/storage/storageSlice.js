@@ -2,6 +2,9 @@ import { createSlice } from '@reduxjs/toolkit'
 
 import { loadStoredData, resetUserData } from '../actions'
 
+/** The `key` of the damaged entry that stands for a failed listing of the keys. */
+export const KEY_LISTING = '*'
+
 const storageSlice = createSlice({
   name: 'storage',
   initialState: {
@@ -42,4 +45,8 @@ export function selectResetCount(state) {
 /** In `damagedEntries`, a corrupt key has its `text`, and an unreadable key has `text: null`. */
 export function selectStorageHealth(state) {
   return state.storage.health
+}
+
+export function selectIsKeyListingUnreadable(state) {
+  return state.storage.health.damagedEntries.some(({ key }) => key === KEY_LISTING)
 }

@@ -1,17 +1,23 @@
+import { i18n } from '../../i18n'
 import { getUtcDay } from '../../tools'
 import { resetUserData } from '../actions'
-import { selectStorageHealth } from './storageSlice'
+import { showToast } from '../notices'
+import { selectIsKeyListingUnreadable, selectStorageHealth } from './storageSlice'
 
 /**
- * Removes everything except the settings. Resolves to false when the stored data could not be
- * removed yet, in which case the write is retried.
+ * Removes everything except the settings. Resolves to false, after telling the user, when some of
+ * the data is still in storage.
  */
 export function clearAllData() {
   return async (dispatch, getState, { files, persistence }) => {
     dispatch(resetUserData())
     // A failure to delete cached exports is not reported: the system also evicts them.
     await Promise.allSettled([persistence.flush(), files.deleteCachedFiles()])
-    return !selectStorageHealth(getState()).hasUnsavedChanges
+
+    const isIncomplete =
+      selectStorageHealth(getState()).hasUnsavedChanges || selectIsKeyListingUnreadable(getState())
+    if (isIncomplete) dispatch(showToast({ message: i18n.t('storage.clearFailed') }))
+    return !isIncomplete
   }
 }
 

@@ -1,0 +1,7 @@
+export * from './visit'
+export * from './loggedSquares'
+export * from './search'
+export * from './squareVisits'
+export * from './progress'
+export * from './csv'
+export * from './visitDraft'

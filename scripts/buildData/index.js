@@ -1,9 +1,13 @@
 // Usage: npm run build:data -- <source_directory> [step_name ...]
 //
 // Computes the tables in src/data. docs/square-data.md lists the files of source_directory.
+import { buildBoundaries } from './buildBoundaries'
+import { buildMap } from './buildMap'
+import { buildSettlements } from './buildSettlements'
+import { buildSquares } from './buildSquares'
 
 // Each step is called with source_directory, and may read the tables of the steps before it.
-const STEPS = {}
+const STEPS = { boundaries: buildBoundaries, squares: buildSquares, settlements: buildSettlements, map: buildMap }
 
 function runSteps(sourceDirectory, stepNames) {
   for (const stepName of stepNames) {

@@ -1,7 +1,13 @@
-// Great-circle formulas. Over the British Isles they are within 0.4% of the ellipsoidal distance.
+// Great-circle formulas, scaled by the WGS84 ellipsoid's local radii of curvature.
 import { RADIANS_PER_DEGREE } from './angles'
+import { WGS84 } from './datum'
 
-const EARTH_RADIUS_M = 6371008.8
+function getCurvatureRadii(latRad) {
+  const { semiMajorAxisM, eccentricitySquared } = WGS84
+  const denominator = 1 - eccentricitySquared * Math.sin(latRad) ** 2
+  const eastRadiusM = semiMajorAxisM / Math.sqrt(denominator)
+  return { eastRadiusM, northRadiusM: (eastRadiusM * (1 - eccentricitySquared)) / denominator }
+}
 
 /** Returns `{ distanceM, bearingDeg }`: the initial true bearing, from 0 up to 360. */
 export function measureBetween(from, to) {
@@ -14,21 +20,30 @@ export function measureBetween(from, to) {
   const east = Math.cos(toLatRad) * Math.sin(lonOffsetRad)
   const north = Math.cos(fromLatRad) * Math.sin(toLatRad) - Math.sin(fromLatRad) * meridianComponent
   const up = Math.sin(fromLatRad) * Math.sin(toLatRad) + Math.cos(fromLatRad) * meridianComponent
+  const arcRad = Math.atan2(Math.hypot(east, north), up)
+  const azimuthRad = Math.atan2(east, north)
 
+  const { eastRadiusM, northRadiusM } = getCurvatureRadii((fromLatRad + toLatRad) / 2)
+  const eastM = eastRadiusM * arcRad * Math.sin(azimuthRad)
+  const northM = northRadiusM * arcRad * Math.cos(azimuthRad)
   return {
-    distanceM: EARTH_RADIUS_M * Math.atan2(Math.hypot(east, north), up),
-    bearingDeg: (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360
+    distanceM: Math.hypot(eastM, northM),
+    bearingDeg: (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360
   }
 }
 
 /** Returns the position `distanceM` away from `from` on the initial true bearing `bearingDeg`. */
 export function getDestination(from, { distanceM, bearingDeg }) {
   const fromLatRad = from.lat * RADIANS_PER_DEGREE
-  const arcRad = distanceM / EARTH_RADIUS_M
-  const east = Math.sin(arcRad) * Math.sin(bearingDeg * RADIANS_PER_DEGREE)
-  const north = Math.sin(arcRad) * Math.cos(bearingDeg * RADIANS_PER_DEGREE)
-  const up = Math.cos(arcRad)
+  const { eastRadiusM, northRadiusM } = getCurvatureRadii(fromLatRad)
+  const eastRad = (distanceM * Math.sin(bearingDeg * RADIANS_PER_DEGREE)) / eastRadiusM
+  const northRad = (distanceM * Math.cos(bearingDeg * RADIANS_PER_DEGREE)) / northRadiusM
+  const arcRad = Math.hypot(eastRad, northRad)
+  const azimuthRad = Math.atan2(eastRad, northRad)
 
+  const east = Math.sin(arcRad) * Math.sin(azimuthRad)
+  const north = Math.sin(arcRad) * Math.cos(azimuthRad)
+  const up = Math.cos(arcRad)
   const latRad = Math.asin(up * Math.sin(fromLatRad) + north * Math.cos(fromLatRad))
   const lonOffsetRad = Math.atan2(east, up * Math.cos(fromLatRad) - north * Math.sin(fromLatRad))
   return { lat: latRad / RADIANS_PER_DEGREE, lon: from.lon + lonOffsetRad / RADIANS_PER_DEGREE }

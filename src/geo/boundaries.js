@@ -1,0 +1,61 @@
+// The polygon tables of src/data. Each is loaded, and each polygon indexed, on first use.
+import { indexPolygon } from './polygon'
+
+let boundaryTable
+let countryZones
+let offshoreZones
+const polygonByRings = new Map()
+
+function getBoundaryTable() {
+  boundaryTable ??= require('../data/boundaries.json')
+  return boundaryTable
+}
+
+function getPolygon(rings) {
+  if (!rings) return null
+  if (!polygonByRings.has(rings)) polygonByRings.set(rings, indexPolygon(rings))
+  return polygonByRings.get(rings)
+}
+
+/**
+ * Lists the boundaries `{ id, system }` whose bounding box is within `marginDeg` of a position,
+ * in order of precedence: NI, ROI, CI, WAB_EXTENT.
+ */
+export function listBoundariesNear({ lat, lon }, marginDeg) {
+  if (!Number.isFinite(lat) || !Number.isFinite(lon)) return []
+
+  return getBoundaryTable().boundaries.filter(
+    ({ bounds }) =>
+      lon >= bounds.west - marginDeg &&
+      lon <= bounds.east + marginDeg &&
+      lat >= bounds.south - marginDeg &&
+      lat <= bounds.north + marginDeg
+  )
+}
+
+/** Returns a boundary's polygon, on the grid `boundary.system`. */
+export function getBoundaryPolygon(boundary) {
+  return getPolygon(boundary.rings)
+}
+
+/** Returns the polygon of the Republic of Ireland and its waters, on the Irish Grid. */
+export function getRoiPolygon() {
+  return getBoundaryPolygon(getBoundaryTable().boundaries.find(({ id }) => id === 'ROI'))
+}
+
+/** Returns the polygon of a square's second country, or null if the square has only one. */
+export function getCountryZone(ref) {
+  countryZones ??= require('../data/countryZones.json')
+  return getPolygon(countryZones[ref])
+}
+
+/** Returns the polygon of a valid square's offshore part, or null if it has none. */
+export function getOffshoreZone(ref) {
+  offshoreZones ??= require('../data/offshoreZones.json')
+  return getPolygon(offshoreZones[ref])
+}
+
+/** Lists the letter pairs of the OSGB blocks that the WAB extent touches. */
+export function listOsgbLetters() {
+  return getBoundaryTable().osgbLetters
+}

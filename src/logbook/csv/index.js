@@ -1,0 +1,6 @@
+export { CsvError } from './CsvError'
+export { formatLogCsvInSteps } from './formatLogCsv'
+export { formatVisitsCsv } from './formatVisitsCsv'
+export { assertImportSize } from './limits'
+export { parseVisitsCsv, parseVisitsCsvInSteps } from './parseVisitsCsv'
+export { runStepsInChunks } from './steps'

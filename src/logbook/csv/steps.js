@@ -1,0 +1,36 @@
+// Long CSV operations are generators that yield their progress (0 to 1) after each short step and
+// return their result. The same generator can then run synchronously or between UI frames.
+
+// Half of a 60 Hz frame, which leaves time for the step that is running and for a render.
+const CHUNK_DURATION_MS = 8
+
+export function runSteps(steps) {
+  let step = steps.next()
+  while (!step.done) step = steps.next()
+  return step.value
+}
+
+/**
+ * Runs `steps`, returning to the event loop every CHUNK_DURATION_MS. Resolves to their result, or
+ * to null if `isCancelled()` becomes true first.
+ */
+export async function runStepsInChunks(steps, { clock, onProgress, isCancelled }) {
+  while (!isCancelled?.()) {
+    const step = runChunk(steps, clock)
+    if (step.done) return step.value
+
+    onProgress?.(step.value)
+    await new Promise(resolve => clock.startTimer(resolve, 0))
+  }
+  return null
+}
+
+function runChunk(steps, clock) {
+  const startMs = clock.getTimeMs()
+  let step = steps.next()
+  // Math.abs covers a clock that was set backwards.
+  while (!step.done && Math.abs(clock.getTimeMs() - startMs) < CHUNK_DURATION_MS) {
+    step = steps.next()
+  }
+  return step
+}

@@ -1,0 +1,66 @@
+import { i18n } from '../i18n'
+import {
+  dismissNewSquareAlert,
+  selectPermissions,
+  selectSettings,
+  showNewSquareAlert
+} from '../store'
+import { formatAreaLabel } from './areaLabel'
+import { isRecent } from './fixes'
+import { tryServiceCall } from './tryServiceCall'
+
+export function createAlerts({ store, services: { clock, notifier } }) {
+  let inAppAlertTimeMs = -Infinity
+
+  /** Resolves to whether the notification was posted. */
+  async function postNotification(content) {
+    const state = store.getState()
+    if (selectPermissions(state).notifications !== 'granted') return false
+
+    const { alertNotification, alertSound, alertVibrate } = selectSettings(state)
+    return tryServiceCall('notifier.showAlert', () =>
+      notifier.showAlert({
+        ...content,
+        hasSound: alertNotification && alertSound,
+        hasVibration: alertNotification && alertVibrate
+      })
+    )
+  }
+
+  function alertNewSquare(square, isLogged) {
+    const { ref, region, country } = square
+    inAppAlertTimeMs = clock.getTimeMs()
+    store.dispatch(showNewSquareAlert({ ref, region, country, isLogged }))
+    if (!selectSettings(store.getState()).alertNotification) return
+
+    const area = formatAreaLabel(square)
+    postNotification({
+      id: `new-square-${ref}`,
+      title: i18n.t('notifications.newSquare.title', { ref }),
+      body: isLogged
+        ? i18n.t('notifications.newSquare.logged', { area })
+        : i18n.t('notifications.newSquare.notLogged', { area })
+    })
+  }
+
+  return {
+    /** Any other crossing ends the in-app alert, which would name somewhere that was left. */
+    handleCrossing({ square, isNew, isLogged }) {
+      if (isNew) alertNewSquare(square, isLogged)
+      else store.dispatch(dismissNewSquareAlert())
+    },
+
+    dismissStaleAlert() {
+      if (!isRecent(inAppAlertTimeMs, clock.getTimeMs())) store.dispatch(dismissNewSquareAlert())
+    },
+
+    /** Posted even with alertNotification off, silently, because squares are being missed. */
+    notifyWatchStopped() {
+      return postNotification({
+        id: 'watch-stopped',
+        title: i18n.t('notifications.watchStopped.title'),
+        body: i18n.t('notifications.watchStopped.body')
+      })
+    }
+  }
+}

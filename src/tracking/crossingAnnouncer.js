@@ -1,0 +1,77 @@
+import { i18n } from '../i18n'
+import { selectLive, selectPinnedRef, selectSettings } from '../store'
+import { formatPhonetic, MINUTE_MS } from '../tools'
+import { isRecent, resolveFix } from './fixes'
+import { tryServiceCall } from './tryServiceCall'
+
+// A return within RETURN_WINDOW_MS may be flapping along a grid line or border. It is deferred
+// until it has lasted RETURN_DELAY_MS, not dropped: the last square heard must be the right one.
+const RETURN_WINDOW_MS = 5 * MINUTE_MS
+const RETURN_DELAY_MS = MINUTE_MS
+
+/** The unit of announcement: a square and country, or 'roi', 'outside' or 'atSea'. */
+function getZone({ status, ref, country, isOffshore }) {
+  if (status === 'sea' || isOffshore) return 'atSea'
+  return status === 'valid' ? `${ref} ${country}` : status
+}
+
+/** "Speak every crossing". */
+export function createCrossingAnnouncer({ store, services: { clock, speech } }) {
+  const exitTimesMsByZone = new Map()
+  let confirmedZone = null
+  let spoken = null
+  let deferred = null
+
+  function listPhrases({ square, isNew }) {
+    const state = store.getState()
+    const { confirmedRef, confirmedCountry } = selectLive(state)
+    if (confirmedRef === null) return [i18n.t(`notifications.speech.${getZone(square)}`)]
+
+    return [
+      formatPhonetic(confirmedRef),
+      confirmedCountry !== spoken?.country && confirmedCountry,
+      isNew && i18n.t('notifications.speech.newSquare'),
+      confirmedRef === selectPinnedRef(state) && i18n.t('notifications.speech.pinnedSquare')
+    ].filter(Boolean)
+  }
+
+  function speakCrossing(crossing) {
+    const text = `${listPhrases(crossing).join('. ')}.`
+    spoken = { zone: confirmedZone, country: selectLive(store.getState()).confirmedCountry }
+    tryServiceCall('speech.speakText', () => speech.speakText(text))
+  }
+
+  function resetHistory() {
+    exitTimesMsByZone.clear()
+    confirmedZone = null
+    spoken = null
+    deferred = null
+  }
+
+  return {
+    handleCrossing(crossing) {
+      if (!selectSettings(store.getState()).speakCrossings) return
+
+      const nowMs = clock.getTimeMs()
+      exitTimesMsByZone.set(confirmedZone, nowMs)
+      confirmedZone = getZone(crossing.square)
+      deferred = null
+      if (confirmedZone === spoken?.zone) return
+
+      const exitTimeMs = exitTimesMsByZone.get(confirmedZone) ?? -Infinity
+      if (isRecent(exitTimeMs, nowMs, RETURN_WINDOW_MS)) deferred = { crossing, sinceMs: nowMs }
+      else speakCrossing(crossing)
+    },
+
+    handleStateChange() {
+      const state = store.getState()
+      const { watching, lastAccurateFix } = selectLive(state)
+      if (!watching || !selectSettings(state).speakCrossings || !lastAccurateFix) resetHistory()
+      if (!deferred || getZone(resolveFix(lastAccurateFix)) !== confirmedZone) return
+      if (isRecent(deferred.sinceMs, lastAccurateFix.receivedAtMs, RETURN_DELAY_MS)) return
+
+      speakCrossing(deferred.crossing)
+      deferred = null
+    }
+  }
+}

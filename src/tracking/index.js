@@ -1,0 +1,5 @@
+export { isAccurateFix } from './fixes'
+export { getLiveReading, selectIsNewSquare } from './liveReading'
+export { logCurrentSquare } from './loggingActions'
+export { createTracker } from './tracker'
+export { tryServiceCall } from './tryServiceCall'

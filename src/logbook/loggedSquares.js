@@ -22,7 +22,7 @@ function getLoggedSquare(visits) {
 }
 
 export function listLoggedSquares(visitsByRef) {
-  return Object.values(visitsByRef).map(getLoggedSquare)
+  return Object.keys(visitsByRef).map(ref => getLoggedSquare(visitsByRef[ref]))
 }
 
 // localeCompare on Hermes calls into the operating system for every comparison.
@@ -57,12 +57,4 @@ export function countSquaresByRegion(loggedSquares) {
     (first, second) =>
       second.squareCount - first.squareCount || compareStrings(first.region, second.region)
   )
-}
-
-export function countLogbookTotals(loggedSquares) {
-  return {
-    squareCount: loggedSquares.length,
-    activatedCount: loggedSquares.filter(loggedSquare => loggedSquare.isActivated).length,
-    regionCount: countSquaresByRegion(loggedSquares).length
-  }
 }

@@ -1,5 +1,4 @@
-import { countLogbookTotals, countSquaresByRegion, listLoggedSquares } from './loggedSquares'
-import { compareVisitTimes } from './visit'
+import { countSquaresByRegion, listLoggedSquares } from './loggedSquares'
 
 /**
  * Returns the squares whose reference starts with `query`, then those whose region contains it:
@@ -20,10 +19,9 @@ function filterByQuery(loggedSquares, query) {
   return refMatches.concat(regionMatches)
 }
 
-/** Returns the squares in `region`, or all of them when `region` is null. */
-function filterByRegion(loggedSquares, region) {
-  if (region === null) return loggedSquares
-  return loggedSquares.filter(loggedSquare => loggedSquare.region === region)
+/** Returns the items in `region`, or all of them when `region` is null. */
+function filterByRegion(items, region) {
+  return region === null ? items : items.filter(item => item.region === region)
 }
 
 /**
@@ -33,15 +31,16 @@ function filterByRegion(loggedSquares, region) {
 export function searchLogbook(loggedSquares, { query = '', region = null } = {}) {
   const queryMatches = filterByQuery(loggedSquares, query)
   const squares = filterByRegion(queryMatches, region)
-  return {
-    squares,
-    totals: countLogbookTotals(squares),
-    regionCounts: countSquaresByRegion(queryMatches)
+  const regionCounts = countSquaresByRegion(queryMatches)
+  const totals = {
+    squareCount: squares.length,
+    activatedCount: squares.filter(loggedSquare => loggedSquare.isActivated).length,
+    regionCount: filterByRegion(regionCounts, region).length
   }
+  return { squares, totals, regionCounts }
 }
 
-/** Lists, oldest first, every visit to the squares that the Logbook shows for the filter. */
-export function listMatchingVisits(visitsByRef, filter) {
-  const { squares } = searchLogbook(listLoggedSquares(visitsByRef), filter)
-  return squares.flatMap(loggedSquare => loggedSquare.visits).sort(compareVisitTimes)
+/** Lists the logged squares that the Logbook shows for `filter`: `{ query, region }`. */
+export function listMatchingSquares(visitsByRef, filter) {
+  return searchLogbook(listLoggedSquares(visitsByRef), filter).squares
 }

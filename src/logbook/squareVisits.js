@@ -15,18 +15,8 @@ export function countNewSquaresOnDay(visitsByRef, utcDay) {
   return Object.values(visitsByRef).filter(visits => visits[0].at.startsWith(utcDay)).length
 }
 
-/**
- * Returns `{ country, logStatus }` for each country of `square`. `logStatus` is 'activated',
- * 'visited' or 'unlogged'. A visit with no country counts in the square's largest.
- */
-export function listCountryLogStatuses(square, visits) {
-  return square.countries.map(country => {
-    const countryVisits = visits.filter(visit => (visit.country ?? square.country) === country)
-    return { country, logStatus: getLogStatus(countryVisits) }
-  })
-}
-
-function getLogStatus(visits) {
-  if (visits.length === 0) return 'unlogged'
-  return isActivated(visits) ? 'activated' : 'visited'
+/** Returns the visits to `square` in `country`. One with no country is in the square's largest. */
+export function filterVisitsByCountry(visits, square, country) {
+  if (square.countries.length === 1) return visits
+  return visits.filter(visit => (visit.country ?? square.country) === country)
 }

@@ -7,7 +7,12 @@ import { buildSettlements } from './buildSettlements'
 import { buildSquares } from './buildSquares'
 
 // Each step is called with source_directory, and may read the tables of the steps before it.
-const STEPS = { boundaries: buildBoundaries, squares: buildSquares, settlements: buildSettlements, map: buildMap }
+const STEPS = {
+  boundaries: buildBoundaries,
+  squares: buildSquares,
+  settlements: buildSettlements,
+  map: buildMap
+}
 
 function runSteps(sourceDirectory, stepNames) {
   for (const stepName of stepNames) {

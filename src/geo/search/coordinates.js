@@ -1,0 +1,65 @@
+// Labels, brackets and the symbols for degrees, minutes and seconds add nothing to the numbers.
+const IGNORED_PATTERN = /GEO:|LAT(?:ITUDE)?|LON(?:G(?:ITUDE)?)?|LNG|[()[\]@:=°º˚'‘’′"“”″]/g
+const MINUS_PATTERN = /[\u2010-\u2015\u2212]/g
+const DECIMAL_COMMAS_PATTERN = /^([^.,]*\d),(\d[^.]*[\s;][^.,]*\d),(\d[^.,]*)$/
+const TOKEN_PATTERN = /[+-]?[\d.]+|\S/g
+
+// Degrees, then optionally minutes and seconds. Only the last of them can have a fraction.
+const ANGLE = '[+-]?(?:\\d+ ){0,2}(?:\\d+\\.?\\d*|\\.\\d+)'
+const PAIR_PATTERNS = [ANGLE, `${ANGLE} [NSEW]`, `[NSEW] ${ANGLE}`].map(
+  coordinate => new RegExp(`^(${coordinate}) (?:[,;/] )?(${coordinate})$`)
+)
+const PREFIX_PATTERN = /^(?:[NSEW] )?[\d+-][\d\s.,;/+\-NSEW]*$/
+
+const SUBDIVISION_COUNT = 60
+
+// Returns the numbers, hemispheres and separators of `text`, with one space between them.
+function normaliseTokens(text) {
+  const plainText = text
+    .toUpperCase()
+    .replace(IGNORED_PATTERN, ' ')
+    .replace(MINUS_PATTERN, '-')
+    .replace(DECIMAL_COMMAS_PATTERN, '$1.$2.$3')
+  return (plainText.match(TOKEN_PATTERN) ?? []).join(' ')
+}
+
+// Returns NaN when the minutes or the seconds are out of range.
+function parseDegrees(coordinate) {
+  const [degrees, minutes = 0, seconds = 0] = coordinate.match(/[\d.]+/g).map(Number)
+  if (minutes >= SUBDIVISION_COUNT || seconds >= SUBDIVISION_COUNT) return NaN
+
+  const magnitude = degrees + (minutes + seconds / SUBDIVISION_COUNT) / SUBDIVISION_COUNT
+  return /[-SW]/.test(coordinate) ? -magnitude : magnitude
+}
+
+/**
+ * Parses a latitude and a longitude to `{ lat, lon }`, or returns null. The latitude comes first
+ * unless hemispheres say otherwise.
+ *
+ * @example parseCoordinates('52.4376, -1.6478')
+ * @example parseCoordinates(`52°26'15.4"N 1°38'52.1"W`)
+ */
+export function parseCoordinates(text) {
+  const tokens = normaliseTokens(text)
+  const match = PAIR_PATTERNS.map(pattern => pattern.exec(tokens)).find(Boolean)
+  if (!match) return null
+
+  const [, first, second] = match
+  const [latitude, longitude] = /[EW]/.test(first) ? [second, first] : [first, second]
+  if (/[EW]/.test(latitude) || /[NS]/.test(longitude)) return null
+
+  const lat = parseDegrees(latitude)
+  const lon = parseDegrees(longitude)
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null
+}
+
+/** Tests whether `text` starts as coordinates do, and has only their characters. */
+export function isCoordinatesPrefix(text) {
+  return PREFIX_PATTERN.test(normaliseTokens(text))
+}
+
+/** @example formatCoordinates({ lat: 52.4376, lon: -1.6478 }) // '52.4376° N, 1.6478° W' */
+export function formatCoordinates({ lat, lon }) {
+  const formatDegrees = degrees => `${Math.abs(degrees).toFixed(4)}°`
+  return `${formatDegrees(lat)} ${lat < 0 ? 'S' : 'N'}, ${formatDegrees(lon)} ${lon < 0 ? 'W' : 'E'}`
+}

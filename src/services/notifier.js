@@ -1,0 +1,35 @@
+import notifee, { AndroidImportance } from '@notifee/react-native'
+
+import { i18n } from '../i18n'
+import { ANDROID_NOTIFICATION_OPTIONS } from './notificationOptions'
+
+export function createNotifierService() {
+  return {
+    async showAlert({ id, title, body, hasSound, hasVibration }) {
+      const soundOptions = hasSound ? { sound: 'default' } : {}
+      const channelId = getChannelId({ hasSound, hasVibration })
+
+      await notifee.createChannel({
+        id: channelId,
+        name: i18n.t(`notifications.channels.${channelId}`),
+        importance: AndroidImportance.HIGH,
+        vibration: hasVibration,
+        ...soundOptions
+      })
+      await notifee.displayNotification({
+        id,
+        title,
+        body,
+        android: { ...ANDROID_NOTIFICATION_OPTIONS, channelId, showTimestamp: true },
+        // A Focus mode can let a time-sensitive notification through.
+        ios: { interruptionLevel: 'timeSensitive', ...soundOptions }
+      })
+    }
+  }
+}
+
+// Android fixes a channel's sound and vibration when it is created, so each pair has a channel.
+function getChannelId({ hasSound, hasVibration }) {
+  if (hasSound) return hasVibration ? 'soundAndVibration' : 'sound'
+  return hasVibration ? 'vibration' : 'silent'
+}

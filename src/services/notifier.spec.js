@@ -1,0 +1,63 @@
+import { NativeModules } from 'react-native'
+
+import '../../test/native/nativeModules'
+import { describePlatform } from '../../test/native/platforms'
+import { i18n } from '../i18n'
+import { createNotifierService } from './notifier'
+
+const { NotifeeApiModule } = NativeModules
+const CONTENT = { id: 'SP28', title: 'New square: SP28', body: 'West Midlands' }
+
+async function showAlert(style) {
+  await createNotifierService().showAlert({
+    ...CONTENT,
+    hasSound: true,
+    hasVibration: true,
+    ...style
+  })
+  return NotifeeApiModule.displayNotification.mock.lastCall[0]
+}
+
+it('displays the title and body', async () => {
+  expect(await showAlert()).toMatchObject(CONTENT)
+})
+
+it('rejects when the system refuses the notification', async () => {
+  NotifeeApiModule.displayNotification.mockRejectedValue(new Error('Permission denied'))
+
+  await expect(showAlert()).rejects.toThrow('Permission denied')
+})
+
+describePlatform('android', () => {
+  it.each([
+    { channelId: 'soundAndVibration', hasSound: true, hasVibration: true, sound: 'default' },
+    { channelId: 'sound', hasSound: true, hasVibration: false, sound: 'default' },
+    { channelId: 'vibration', hasSound: false, hasVibration: true, sound: undefined },
+    { channelId: 'silent', hasSound: false, hasVibration: false, sound: undefined }
+  ])('creates and uses the channel $channelId', async ({ channelId, sound, ...style }) => {
+    const notification = await showAlert(style)
+
+    const [channel] = NotifeeApiModule.createChannel.mock.lastCall
+    expect(notification.android.channelId).toBe(channelId)
+    expect(channel).toMatchObject({ id: channelId, vibration: style.hasVibration })
+    expect(channel.sound).toBe(sound)
+    expect(i18n.exists(`notifications.channels.${channelId}`)).toBe(true)
+  })
+
+  it('opens the app on a tap', async () => {
+    expect((await showAlert()).android.pressAction.launchActivity).toBe('default')
+  })
+})
+
+describePlatform('ios', () => {
+  it.each([
+    [true, 'default'],
+    [false, undefined]
+  ])('maps hasSound %s to the sound %s', async (hasSound, expected) => {
+    expect((await showAlert({ hasSound })).ios.sound).toBe(expected)
+  })
+
+  it('marks the alert as time sensitive', async () => {
+    expect((await showAlert()).ios.interruptionLevel).toBe('timeSensitive')
+  })
+})

@@ -1,13 +1,22 @@
 import { nanoid } from 'nanoid/non-secure'
 
+import { isReferencePrefix } from '../geo'
+
 export const VISIT_TYPES = ['visited', 'activated', 'worked_from']
 export const MAX_NOTES_LENGTH = 500
 
 const REF_PATTERN = /^[A-Z]{1,2}\d\d$/
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/
 
+// Loading validates every visit, so each of the few grid letter prefixes is looked up only once.
+const legalLetters = new Set()
+
 export function isSquareRef(value) {
-  return typeof value === 'string' && REF_PATTERN.test(value)
+  if (typeof value !== 'string' || !REF_PATTERN.test(value)) return false
+
+  const letters = value.slice(0, -2)
+  if (!legalLetters.has(letters) && isReferencePrefix(letters)) legalLetters.add(letters)
+  return legalLetters.has(letters)
 }
 
 export function isIsoTime(value) {

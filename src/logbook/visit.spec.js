@@ -37,6 +37,7 @@ describe('createVisit', () => {
   it.each([
     ['id', ''],
     ['ref', 'sp 28'],
+    ['ref', 'ZZ99'],
     ['country', 7],
     ['at', undefined],
     ['at', '06/01/2027'],

@@ -5,6 +5,8 @@ import { selectLive } from '../store'
 import { HOUR_MS } from '../tools'
 import { getLiveReading, selectIsNewSquare } from './liveReading'
 
+const CACHED_FIX_FIELDS = { timestamp: '2027-01-06T13:00:00.000Z' }
+
 function getReading({ clock, store }) {
   return getLiveReading(selectLive(store.getState()), clock.getTimeMs())
 }
@@ -41,7 +43,18 @@ describe('getLiveReading', () => {
   })
 
   it('has no square after a cached first fix', async () => {
-    const app = await startWithFix(MERIDEN, { timestamp: '2027-01-06T13:00:00.000Z' })
+    const app = await startWithFix(MERIDEN, CACHED_FIX_FIELDS)
+
+    expect(getReading(app).square).toBeNull()
+  })
+
+  it.each([
+    ['an invalid fix', { accuracyM: -1 }],
+    ['the same cached fix', CACHED_FIX_FIELDS]
+  ])('has no square after a cached fix that follows %s', async (_, firstFixFields) => {
+    const app = await startWithFix(MERIDEN, firstFixFields)
+
+    app.location.emitFix(MERIDEN, CACHED_FIX_FIELDS)
 
     expect(getReading(app).square).toBeNull()
   })

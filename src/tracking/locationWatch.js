@@ -1,4 +1,5 @@
 import { refreshPermissions, selectIsLocationDisabled, setLocationDisabled } from '../store'
+import { isValidFix } from './fixes'
 import { createTimeout } from './timeout'
 
 const RETRY_DELAY_MS = 10 * 1000
@@ -9,18 +10,18 @@ const ERROR_TIMEOUT_MS = 2 * 1000
 export function createLocationWatch({ store, services: { clock, location } }, onFix) {
   const recoveryTimeout = createTimeout(clock)
   let intervalSec = null
-  let isFirstOfWatch = true
+  let firstTimestamp = null
 
   function markLocationEnabled() {
     if (selectIsLocationDisabled(store.getState())) store.dispatch(setLocationDisabled(false))
   }
 
   function handleFix(fix) {
-    const delivery = { isFirstOfWatch }
-    isFirstOfWatch = false
+    // A cached first fix can follow an invalid one, or be delivered more than once.
+    if (isValidFix(fix)) firstTimestamp ??= fix.timestamp
     recoveryTimeout.cancelTimer()
     markLocationEnabled()
-    onFix(fix, delivery)
+    onFix(fix, { isFirstOfWatch: fix.timestamp === firstTimestamp })
   }
 
   function handleError({ reason }) {
@@ -34,7 +35,7 @@ export function createLocationWatch({ store, services: { clock, location } }, on
 
   function restartWatch() {
     if (intervalSec === null) return
-    isFirstOfWatch = true
+    firstTimestamp = null
     recoveryTimeout.restartTimer(markLocationEnabled, ERROR_TIMEOUT_MS)
     location.startWatch({ intervalSec, onFix: handleFix, onError: handleError })
   }

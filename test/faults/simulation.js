@@ -1,0 +1,127 @@
+import { createRuntime } from '../../src/runtime'
+import { selectVisits, setWatching } from '../../src/store'
+import { createFakeServices } from '../fakes'
+
+const SETTLE_DURATION_MS = 60 * 1000
+
+export const NO_STORAGE_FAULTS = {
+  shouldFailReads: false,
+  shouldFailListing: false,
+  shouldFailWrites: false,
+  shouldFailRemovals: false
+}
+
+export function repairStorage({ storage }) {
+  Object.assign(storage, NO_STORAGE_FAULTS, { unreadableKeys: new Set() })
+}
+
+export function listVisitIds(storedText) {
+  return Array.from(storedText.matchAll(/"id":"([^"]+)"/g), match => match[1])
+}
+
+/** What was done to the app and what it did, recorded outside it, for the invariants to judge. */
+function createHistory() {
+  return {
+    seenVisitsById: new Map(),
+    writtenIds: new Set(),
+    /** Visits that the user deleted or cleared, or whose stored text was corrupted. */
+    removedIds: new Set(),
+    importedIdGroups: [],
+    corruptEntries: {},
+    /** Alerts that reached storage, and alerts that the running process can know of. */
+    storedAlertIds: new Set(),
+    knownAlertIds: new Set(),
+    repeatedAlertIds: []
+  }
+}
+
+/** One process's view of storage: writes take time, and the process can die after any of them. */
+function createProcessStorage(simulation) {
+  const { clock, history, storage } = simulation
+
+  async function performWrite(applyWrite) {
+    const { runtime, writeDelayMs } = simulation
+    if (writeDelayMs > 0) await new Promise(resolve => clock.startTimer(resolve, writeDelayMs))
+    if (simulation.runtime !== runtime || runtime === null) throw new Error('The process has ended')
+
+    await applyWrite()
+    simulation.writeCountUntilCrash--
+    if (simulation.writeCountUntilCrash === 0) killProcess(simulation)
+  }
+
+  return {
+    getAllKeys: storage.getAllKeys,
+    getItem: storage.getItem,
+    removeMany: keys => performWrite(() => storage.removeMany(keys)),
+    setMany(entries) {
+      const { storedAlertIds } = history
+      const alertIds = [...history.knownAlertIds]
+      const sentEntries = { ...entries }
+      return performWrite(async () => {
+        await storage.setMany(sentEntries)
+        listVisitIds(Object.values(sentEntries).join()).forEach(id => history.writtenIds.add(id))
+        alertIds.forEach(id => storedAlertIds.add(id))
+      })
+    }
+  }
+}
+
+function killProcess(simulation) {
+  simulation.runtime?.stop()
+  simulation.runtime = null
+}
+
+export async function restartProcess(simulation) {
+  const { clock, history, permissions, storage } = simulation
+  killProcess(simulation)
+
+  const canReadAllKeys =
+    !storage.shouldFailReads && !storage.shouldFailListing && storage.unreadableKeys.size === 0
+  history.knownAlertIds = new Set(canReadAllKeys ? history.storedAlertIds : [])
+  const notifier = {
+    async showAlert({ id }) {
+      if (!id.startsWith('new-square-')) return
+      if (history.knownAlertIds.has(id)) history.repeatedAlertIds.push(id)
+      history.knownAlertIds.add(id)
+    }
+  }
+
+  const runtime = createRuntime(
+    createFakeServices({ clock, notifier, permissions, storage: createProcessStorage(simulation) })
+  )
+  runtime.store.subscribe(() => {
+    for (const visit of selectVisits(runtime.store.getState())) {
+      history.seenVisitsById.set(visit.id, visit)
+    }
+  })
+  simulation.runtime = runtime
+  await runtime.ready
+}
+
+/**
+ * Runs `commands` against the real runtime, then ends every fault and restarts. Resolves to the
+ * history, the visits before and after that last restart, and the stored entries.
+ */
+export async function runSimulation(commands) {
+  const { clock, permissions, storage } = createFakeServices()
+  const history = createHistory()
+  const noWriteFaults = { writeDelayMs: 0, writeCountUntilCrash: Infinity }
+  const simulation = { clock, history, permissions, storage, runtime: null, ...noWriteFaults }
+  await restartProcess(simulation)
+  simulation.runtime.store.dispatch(setWatching(true))
+
+  for (const command of commands) {
+    await command.applyTo(simulation)
+    await clock.advanceTime(0)
+    while (simulation.runtime === null) await restartProcess(simulation)
+  }
+
+  Object.assign(simulation, noWriteFaults)
+  repairStorage(simulation)
+  await clock.advanceTime(SETTLE_DURATION_MS)
+  const visitsBeforeRestart = selectVisits(simulation.runtime.store.getState())
+  await restartProcess(simulation)
+  const visits = selectVisits(simulation.runtime.store.getState())
+
+  return { history, visits, visitsBeforeRestart, storedEntries: storage.entries }
+}

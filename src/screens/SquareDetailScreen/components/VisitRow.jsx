@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Text } from 'react-native-paper'
+
+import { formatUtcDate, formatUtcTime, joinDetails } from '../../../tools'
+import { ListRow, SecondaryText, VISIT_TYPE_ICONS } from '../../../ui'
+
+export function VisitRow({ visit }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const notes = visit.notes.trim()
+
+  const description = (
+    <>
+      <SecondaryText variant="monoMedium">{formatUtcTime(visit.at)}z</SecondaryText>{' '}
+      {joinDetails(
+        formatUtcDate(visit.at),
+        visit.source === 'auto' && t('squareDetail.autoLogged')
+      )}
+      {notes !== '' && <Text variant="bodyMedium">{`\n${notes}`}</Text>}
+    </>
+  )
+  return (
+    <ListRow
+      accessibilityHint={t('squareDetail.editHint')}
+      icon={VISIT_TYPE_ICONS[visit.type]}
+      title={joinDetails(t(`common.visitType.${visit.type}`), visit.country)}
+      description={description}
+      hasChevron
+      onPress={() => navigation.navigate('VisitForm', { ref: visit.ref, visitId: visit.id })}
+    />
+  )
+}

@@ -1,0 +1,6 @@
+export * from './useCurrentTimeMs'
+export * from './useFocusedSelector'
+export * from './usePin'
+export * from './useServices'
+export * from './useSetting'
+export * from './useStartWatching'

@@ -1,0 +1,33 @@
+// Boxes are indexed by horizontal band, so that each is compared with only a few others.
+const BAND_HEIGHT_DP = 32
+
+function isOverlapping(first, second) {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  )
+}
+
+/** Tracks the space that labels have taken in a view. A box is `{ x, y, width, height }` in dp. */
+export function createCollisionIndex(view) {
+  const bands = Array.from({ length: Math.floor(view.height / BAND_HEIGHT_DP) + 1 }, () => [])
+
+  /** Reserves `box` and returns true, unless it leaves the view or overlaps a reserved box. */
+  function reserveBox(box) {
+    const { x, y, width, height } = box
+    if (x < 0 || y < 0 || x + width > view.width || y + height > view.height) return false
+
+    const boxBands = bands.slice(
+      Math.floor(y / BAND_HEIGHT_DP),
+      Math.floor((y + height) / BAND_HEIGHT_DP) + 1
+    )
+    if (boxBands.some(band => band.some(other => isOverlapping(box, other)))) return false
+
+    boxBands.forEach(band => band.push(box))
+    return true
+  }
+
+  return { reserveBox }
+}

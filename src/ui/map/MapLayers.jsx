@@ -1,0 +1,79 @@
+import { G, Path } from 'react-native-svg'
+
+import { SQUARE_SIZE_M } from '../../geo'
+import { formatSvgTransform, selectGridPaths } from '../../geo/map'
+
+const MIN_LINED_SQUARE_DP = 10
+
+// Small squares need solid colour to be seen, and large ones have to show the map through it.
+const MAX_OPAQUE_SQUARE_DP = 8
+const MIN_SHADING_OPACITY = 0.3
+
+/** `land` is a result of selectLandPaths. */
+export function LandLayer({ land, palette }) {
+  return (
+    <G transform={land.transform}>
+      <Path d={land.paths.outsideLand} fill={palette.outsideLand} />
+      <Path d={land.paths.land} fill={palette.land} />
+    </G>
+  )
+}
+
+/** Goes under LandLayer, whose fill hides the inner half of the stroke and the edges of tiles. */
+export function CoastLayer({ land, palette }) {
+  return (
+    <Path
+      d={land.paths.outsideLand + land.paths.land}
+      transform={land.transform}
+      fill="none"
+      stroke={palette.coast}
+      strokeWidth={1.5 * land.unitsPerDp}
+      strokeLinejoin="round"
+    />
+  )
+}
+
+export function BorderLayer({ land, palette }) {
+  return (
+    <Path
+      d={land.paths.borders}
+      transform={land.transform}
+      fill="none"
+      stroke={palette.border}
+      strokeWidth={1.25 * land.unitsPerDp}
+      strokeDasharray={[5 * land.unitsPerDp, 2.5 * land.unitsPerDp]}
+      strokeLinejoin="round"
+    />
+  )
+}
+
+/** `shading` is a result of buildShading. */
+export function ShadingLayer({ view, shading, palette }) {
+  const opacity = Math.max(
+    Math.min(Math.sqrt(MAX_OPAQUE_SQUARE_DP / view.squareSizeDp), 1),
+    MIN_SHADING_OPACITY
+  )
+  return Object.entries(shading).flatMap(([kind, pathBySystem]) =>
+    Object.entries(pathBySystem).map(([system, path]) => (
+      <Path
+        key={`${kind}-${system}`}
+        testID={`${kind}-${system}`}
+        d={path}
+        transform={formatSvgTransform(view, system, SQUARE_SIZE_M)}
+        fill={palette[kind]}
+        fillOpacity={opacity}
+      />
+    ))
+  )
+}
+
+export function GridLayer({ view, palette }) {
+  const { paths, transform, unitsPerDp } = selectGridPaths(view)
+  const hasSquareLines = view.squareSizeDp >= MIN_LINED_SQUARE_DP
+  return (
+    <G transform={transform} fill="none" stroke={palette.gridLine} strokeOpacity={0.26}>
+      {hasSquareLines && <Path d={paths.squareLines + paths.limits} strokeWidth={unitsPerDp} />}
+      <Path d={paths.blockLines} strokeWidth={(hasSquareLines ? 1.75 : 0.75) * unitsPerDp} />
+    </G>
+  )
+}

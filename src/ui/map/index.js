@@ -1,0 +1,8 @@
+export { GridMap, MAX_TAP_DISTANCE } from './GridMap'
+export { MapCanvas } from './MapCanvas'
+export { LandLayer, ShadingLayer } from './MapLayers'
+export { PositionMarker } from './PositionMarker'
+export { buildShading } from './shading'
+export { SquareOutline } from './SquareOutline'
+export { useLayoutSize } from './useLayoutSize'
+export { useMapPalette } from './useMapPalette'

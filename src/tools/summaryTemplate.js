@@ -28,3 +28,12 @@ export function findUnknownPlaceholders(template) {
   const names = new Set([...template.matchAll(PLACEHOLDER_PATTERN)].map(match => match[1]))
   return [...names].filter(name => !SUMMARY_PLACEHOLDERS.includes(name)).map(name => `{${name}}`)
 }
+
+/** Inserts `placeholder` at `cursorIndex`, after a space when it would touch a word and one fits. */
+export function insertPlaceholder(template, placeholder, cursorIndex) {
+  const textBefore = template.slice(0, cursorIndex)
+  const hasRoomForSpace = template.length + placeholder.length < MAX_SUMMARY_TEMPLATE_LENGTH
+  const separator = hasRoomForSpace && /[\w}]$/.test(textBefore) ? ' ' : ''
+  const prefix = textBefore + separator + placeholder
+  return { template: prefix + template.slice(cursorIndex), cursorIndex: prefix.length }
+}

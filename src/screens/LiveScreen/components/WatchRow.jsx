@@ -1,0 +1,43 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { countNewSquaresOnDay } from '../../../logbook'
+import { selectIsWatching, selectPermissions, selectVisitsByRef, setWatching } from '../../../store'
+import { getUtcDay } from '../../../tools'
+import { SwitchRow } from '../../../ui'
+import { useFocusedSelector, useStartWatching } from '../../hooks'
+
+export function WatchRow({ nowMs }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const isWatching = useSelector(selectIsWatching)
+  const startWatching = useStartWatching()
+  const { location } = useSelector(selectPermissions)
+  const visitsByRef = useFocusedSelector(selectVisitsByRef)
+  const utcDay = getUtcDay(nowMs)
+  const newSquareCount = useMemo(
+    () => countNewSquaresOnDay(visitsByRef, utcDay),
+    [visitsByRef, utcDay]
+  )
+
+  function changeWatching(shouldWatch) {
+    if (shouldWatch) startWatching()
+    else dispatch(setWatching(false))
+  }
+
+  function describeWatch() {
+    if (location !== 'granted') return t('live.watch.needsLocation')
+    return isWatching ? t('live.watch.on', { count: newSquareCount }) : t('live.watch.off')
+  }
+
+  return (
+    <SwitchRow
+      icon="crosshairs-gps"
+      title={t('live.watch.title')}
+      description={describeWatch()}
+      isOn={isWatching}
+      onChange={changeWatching}
+    />
+  )
+}

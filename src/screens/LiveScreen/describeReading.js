@@ -1,0 +1,29 @@
+import { i18n } from '../../i18n'
+import { formatAge, formatPhonetic, joinDetails } from '../../tools'
+
+function describeState(stateName) {
+  return { title: i18n.t(`live.${stateName}.title`), caption: i18n.t(`live.${stateName}.caption`) }
+}
+
+function describeSquare({ status, ref, region, country, isOffshore }) {
+  if (status !== 'valid') return describeState(status)
+  return {
+    title: joinDetails(region, country),
+    caption: isOffshore ? i18n.t('live.offshoreCaption') : formatPhonetic(ref)
+  }
+}
+
+function describeAge({ squareAgeMs, isLowAccuracy }) {
+  if (squareAgeMs === null) return i18n.t('live.lastKnownSquare')
+  return i18n.t(isLowAccuracy ? 'live.lastAccurateFix' : 'live.lastFix', {
+    age: formatAge(squareAgeMs)
+  })
+}
+
+/** Returns the `title` and `caption` shown under the large reference. */
+export function describeReading(reading, { isLocationAvailable }) {
+  if (reading.isStale) return { ...describeSquare(reading.square), caption: describeAge(reading) }
+  if (reading.square) return describeSquare(reading.square)
+  if (reading.isLowAccuracy) return describeState('inaccurate')
+  return describeState(isLocationAvailable ? 'waiting' : 'unavailable')
+}

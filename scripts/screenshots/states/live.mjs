@@ -1,0 +1,44 @@
+import { pressButton } from '../pageActions.mjs'
+
+const SCENARIO_NAMES = [
+  'new-square',
+  'belfast',
+  'jersey',
+  'offshore',
+  'sea',
+  'roi',
+  'outside',
+  'no-fix',
+  'stale',
+  'low-accuracy',
+  'approximate',
+  'foreground-only',
+  'location-off',
+  'damaged-storage'
+]
+
+export const STATES = [
+  { name: 'live-driving', scenario: 'driving', hasAllLayouts: true },
+  { name: 'live-near-edge', scenario: 'near-edge', hasAllLayouts: true },
+  { name: 'live-permission-denied', scenario: 'permission-denied', hasAllLayouts: true },
+  ...SCENARIO_NAMES.map(scenario => ({ name: `live-${scenario}`, scenario })),
+  { name: 'live-logged', scenario: 'empty', prepare: page => pressButton(page, 'Log now') },
+  {
+    name: 'live-no-voice',
+    scenario: 'empty',
+    async prepare(page) {
+      await page.evaluate(() => Object.assign(window.preview.services.speech, { hasVoice: false }))
+      await pressButton(page, 'Speak')
+    }
+  },
+  {
+    name: 'live-write-failed',
+    scenario: 'empty',
+    async prepare(page) {
+      await page.evaluate(() =>
+        Object.assign(window.preview.services.storage, { shouldFailWrites: true })
+      )
+      await pressButton(page, 'Log now')
+    }
+  }
+]

@@ -47,12 +47,12 @@ export function BorderLayer({ land, palette }) {
   )
 }
 
+function getShadingOpacity({ squareSizeDp }) {
+  return Math.max(Math.min(Math.sqrt(MAX_OPAQUE_SQUARE_DP / squareSizeDp), 1), MIN_SHADING_OPACITY)
+}
+
 /** `shading` is a result of buildShading. */
-export function ShadingLayer({ view, shading, palette }) {
-  const opacity = Math.max(
-    Math.min(Math.sqrt(MAX_OPAQUE_SQUARE_DP / view.squareSizeDp), 1),
-    MIN_SHADING_OPACITY
-  )
+export function ShadingLayer({ view, shading, palette, opacity = getShadingOpacity(view) }) {
   return Object.entries(shading).flatMap(([kind, pathBySystem]) =>
     Object.entries(pathBySystem).map(([system, path]) => (
       <Path

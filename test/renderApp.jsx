@@ -17,6 +17,10 @@ function advanceTime(durationMs) {
 }
 
 async function mountApp(startedRuntime) {
+  const { location } = startedRuntime
+  const { emitFix } = location
+  location.emitFix = (position, fixFields) => act(() => emitFix(position, fixFields))
+
   currentApp = { ...startedRuntime, user }
   render(<App runtime={currentApp.runtime} />)
   await advanceTime(0)
@@ -39,7 +43,7 @@ export async function renderApp({ settings, services, ...options } = {}) {
 /** renderApp, followed by one fix. `fix` is a position with any further Fix fields. */
 export async function renderAppAt(fix, options) {
   const app = await renderApp(options)
-  await act(async () => app.location.emitFix(fix, fix))
+  await app.location.emitFixes(fix, { ...fix, durationSec: 0 })
   return app
 }
 

@@ -8,11 +8,10 @@ import { build, preview } from 'vite'
 
 import { CHROMIUM_LAUNCH_OPTIONS } from '../chromium.mjs'
 import { loadStates } from './loadStates.mjs'
-import { openScenario } from './pageActions.mjs'
+import { openScenario, waitForAnimations } from './pageActions.mjs'
 import { scaleText } from './scaleText.mjs'
 
 const OUTPUT_DIRECTORY = 'out/screenshots'
-const ANIMATION_DURATION_MS = 450
 
 const PHONE_LAYOUTS = [
   { name: '390', viewport: { width: 390, height: 844 } },
@@ -35,12 +34,12 @@ async function captureLayout({ browser, baseURL, state, layout }) {
   await state.prepare?.(page)
   await page.mouse.move(-1, -1)
   if (layout.fontScale) {
-    await page.waitForTimeout(ANIMATION_DURATION_MS)
+    await waitForAnimations(page)
     await page.evaluate(scaleText, layout.fontScale)
   }
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme })
-    await page.waitForTimeout(ANIMATION_DURATION_MS)
+    await waitForAnimations(page)
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, `${state.name}.${layout.name}.${colorScheme}.png`)
     })

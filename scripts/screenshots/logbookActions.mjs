@@ -31,7 +31,7 @@ function saveVisits(visits) {
 export async function openLogbook(page, query) {
   await page.evaluate(saveVisits, EXTRA_VISITS)
   await openTab(page, 'Logbook')
-  if (query) await page.getByRole('searchbox', { name: 'Search by square or region' }).fill(query)
+  if (query) await page.getByRole('searchbox', { name: 'Search square or region' }).fill(query)
 }
 
 /** Opens Square detail from the square's row, or from the no-results state if it is not logged. */

@@ -1,3 +1,9 @@
+const ANIMATION_DURATION_MS = 450
+
+export function waitForAnimations(page) {
+  return page.waitForTimeout(ANIMATION_DURATION_MS)
+}
+
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click()
 }

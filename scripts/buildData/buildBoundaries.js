@@ -47,7 +47,11 @@ function projectWaters(system, feature) {
 // Simplifies the shared border once, so that the two polygons neither overlap nor leave a gap.
 function simplifyAdjacent(first, second) {
   const simplifiedFirst = simplifyGeometry(first, TOLERANCE_M)
-  const remainder = simplifyGeometry(first.union(second), TOLERANCE_M).difference(simplifiedFirst)
+  // The union's only holes are slivers where the source's two copies of the border differ.
+  const [outline] = listRings(first.union(second))
+  const remainder = simplifyGeometry(createPolygon([outline]), TOLERANCE_M).difference(
+    simplifiedFirst
+  )
   const interiorPoint = second.getInteriorPoint()
   return [simplifiedFirst, listPolygons(remainder).find(part => part.contains(interiorPoint))]
 }

@@ -17,19 +17,20 @@ function getPolygon(rings) {
   return polygonByRings.get(rings)
 }
 
-/**
- * Lists the boundaries `{ id, system }` whose bounding box is within `marginDeg` of a position,
- * in order of precedence: NI, ROI, CI, WAB_EXTENT.
- */
-export function listBoundariesNear({ lat, lon }, marginDeg) {
-  if (!Number.isFinite(lat) || !Number.isFinite(lon)) return []
+/** Lists the boundaries `{ id, system }` in order of precedence: NI, ROI, CI, WAB_EXTENT. */
+export function listBoundaries() {
+  return getBoundaryTable().boundaries
+}
 
-  return getBoundaryTable().boundaries.filter(
-    ({ bounds }) =>
-      lon >= bounds.west - marginDeg &&
-      lon <= bounds.east + marginDeg &&
-      lat >= bounds.south - marginDeg &&
-      lat <= bounds.north + marginDeg
+/** Tests whether a position is within `marginDeg` of a boundary's bounding box. */
+export function isNearBounds({ bounds }, { lat, lon }, marginDeg) {
+  return (
+    lon <= bounds.east + marginDeg &&
+    lat <= bounds.north + marginDeg &&
+    lon >= bounds.west - marginDeg &&
+    lat >= bounds.south - marginDeg &&
+    // The comparisons take null for 0, which is a longitude inside the extent.
+    Number.isFinite(lon)
   )
 }
 

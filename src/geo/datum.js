@@ -14,12 +14,14 @@ export const AIRY_MODIFIED = createEllipsoid(6377340.189, 299.3249646)
 
 // Annex B.1, with an ellipsoid height of 0.
 function convertToCartesian({ lat, lon }, { semiMajorAxisM, eccentricitySquared }) {
-  const sinLat = Math.sin(lat * RADIANS_PER_DEGREE)
+  const latRad = lat * RADIANS_PER_DEGREE
+  const lonRad = lon * RADIANS_PER_DEGREE
+  const sinLat = Math.sin(latRad)
   const normalRadiusM = semiMajorAxisM / Math.sqrt(1 - eccentricitySquared * sinLat * sinLat)
-  const axisDistanceM = normalRadiusM * Math.cos(lat * RADIANS_PER_DEGREE)
+  const axisDistanceM = normalRadiusM * Math.cos(latRad)
   return {
-    x: axisDistanceM * Math.cos(lon * RADIANS_PER_DEGREE),
-    y: axisDistanceM * Math.sin(lon * RADIANS_PER_DEGREE),
+    x: axisDistanceM * Math.cos(lonRad),
+    y: axisDistanceM * Math.sin(lonRad),
     z: normalRadiusM * (1 - eccentricitySquared) * sinLat
   }
 }

@@ -1,5 +1,5 @@
 // An edge is a grid line or a border: any segment at which resolvePosition's answer can change.
-import { getBoundaryPolygon, getCountryZone, listBoundariesNear } from './boundaries'
+import { getBoundaryPolygon, getCountryZone, isNearBounds, listBoundaries } from './boundaries'
 import { getDestination, measureBetween } from './distance'
 import { projectToGrid, unprojectFromGrid } from './grids'
 import { listRingSegments, listSegmentsNear } from './polygon'
@@ -38,11 +38,13 @@ function listSquareSides(ref) {
 
 // Each group is `{ kind, system, gridPoint, segments }`, with `position` as a point on its grid.
 function listEdgeGroups(position, current, radiusM) {
-  const groups = listBoundariesNear(position, SEARCH_RADIUS_DEG).map(boundary => {
-    const gridPoint = projectToGrid(boundary.system, position)
-    const segments = listSegmentsNear(getBoundaryPolygon(boundary), gridPoint, radiusM)
-    return { kind: 'border', system: boundary.system, gridPoint, segments }
-  })
+  const groups = listBoundaries()
+    .filter(boundary => isNearBounds(boundary, position, SEARCH_RADIUS_DEG))
+    .map(boundary => {
+      const gridPoint = projectToGrid(boundary.system, position)
+      const segments = listSegmentsNear(getBoundaryPolygon(boundary), gridPoint, radiusM)
+      return { kind: 'border', system: boundary.system, gridPoint, segments }
+    })
   if (!current.ref) return groups
 
   const { ref, system } = current

@@ -28,13 +28,23 @@ export function listRingSegments(points) {
     .filter(({ start, end }) => start.easting !== end.easting || start.northing !== end.northing)
 }
 
+function addBounds({ start, end }) {
+  return {
+    start,
+    end,
+    west: Math.min(start.easting, end.easting),
+    south: Math.min(start.northing, end.northing),
+    east: Math.max(start.easting, end.easting),
+    north: Math.max(start.northing, end.northing)
+  }
+}
+
 /** Indexes a polygon from src/data, given its encoded shells and holes in any order. */
 export function indexPolygon(rings) {
   const segmentsByBand = new Map()
-  for (const segment of rings.map(decodeRing).flatMap(listRingSegments)) {
-    const firstBand = getBandIndex(Math.min(segment.start.northing, segment.end.northing))
-    const lastBand = getBandIndex(Math.max(segment.start.northing, segment.end.northing))
-    for (let band = firstBand; band <= lastBand; band++) {
+  for (const segment of rings.map(decodeRing).flatMap(listRingSegments).map(addBounds)) {
+    const lastBand = getBandIndex(segment.north)
+    for (let band = getBandIndex(segment.south); band <= lastBand; band++) {
       if (segmentsByBand.has(band)) segmentsByBand.get(band).push(segment)
       else segmentsByBand.set(band, [segment])
     }
@@ -42,16 +52,20 @@ export function indexPolygon(rings) {
   return { segmentsByBand }
 }
 
+function getEastingAt({ start, end }, northing) {
+  const fraction = (northing - start.northing) / (end.northing - start.northing)
+  return start.easting + fraction * (end.easting - start.easting)
+}
+
 /** Tests a grid point by the even-odd rule, with a ray to the east. */
 export function isInPolygon(polygon, { easting, northing }) {
+  const segments = polygon.segmentsByBand.get(getBandIndex(northing)) ?? []
   let isInside = false
-  for (const { start, end } of polygon.segmentsByBand.get(getBandIndex(northing)) ?? []) {
-    const isStartNorth = start.northing > northing
-    const isEndNorth = end.northing > northing
-    if (isStartNorth === isEndNorth) continue
-
-    const fraction = (northing - start.northing) / (end.northing - start.northing)
-    if (easting < start.easting + fraction * (end.easting - start.easting)) isInside = !isInside
+  // Without a JIT compiler, an indexed loop is much faster than for...of.
+  for (let index = 0; index < segments.length; index++) {
+    const segment = segments[index]
+    if (northing < segment.south || northing >= segment.north || easting >= segment.east) continue
+    if (easting < segment.west || easting < getEastingAt(segment, northing)) isInside = !isInside
   }
   return isInside
 }
@@ -59,12 +73,12 @@ export function isInPolygon(polygon, { easting, northing }) {
 /** Lists every segment `{ start, end }` within `radiusM` of a grid point, and a few beyond it. */
 export function listSegmentsNear(polygon, { easting, northing }, radiusM) {
   const segments = new Set()
+  const west = easting - radiusM
+  const east = easting + radiusM
   const lastBand = getBandIndex(northing + radiusM)
   for (let band = getBandIndex(northing - radiusM); band <= lastBand; band++) {
     for (const segment of polygon.segmentsByBand.get(band) ?? []) {
-      const isWest = Math.max(segment.start.easting, segment.end.easting) < easting - radiusM
-      const isEast = Math.min(segment.start.easting, segment.end.easting) > easting + radiusM
-      if (!isWest && !isEast) segments.add(segment)
+      if (segment.east >= west && segment.west <= east) segments.add(segment)
     }
   }
   return Array.from(segments)

@@ -2,41 +2,57 @@ import {
   getBoundaryPolygon,
   getCountryZone,
   getOffshoreZone,
-  listBoundariesNear
+  isNearBounds,
+  listBoundaries
 } from './boundaries'
 import { projectToGrid } from './grids'
 import { isInPolygon } from './polygon'
-import { formatSquareRef } from './squareRef'
+import { SQUARE_SIZE_M, formatSquareRef } from './squareRef'
 import { listSquareRegions } from './squareTable'
 
-function createResult({ status, ref, system, gridPoint, region, isOffshore }) {
+const NO_GRID_POINT = { easting: null, northing: null }
+
+// More than any grid has, so that a row and a column make one unique number.
+const MAX_COLUMN_COUNT = 1000
+
+const squareDataBySystem = { OSGB: new Map(), IRISH: new Map(), CI: new Map() }
+
+function createResult(status, ref, system, { easting, northing }) {
+  return { status, ref, system, easting, northing, country: null, region: null, isOffshore: false }
+}
+
+function readSquareData(ref) {
   return {
-    status,
-    ref: ref ?? null,
-    system: system ?? null,
-    easting: gridPoint?.easting ?? null,
-    northing: gridPoint?.northing ?? null,
-    country: region?.country ?? null,
-    region: region?.name ?? null,
-    isOffshore: isOffshore ?? false
+    ref,
+    regions: listSquareRegions(ref),
+    countryZone: getCountryZone(ref),
+    offshoreZone: getOffshoreZone(ref)
   }
 }
 
-function selectRegion(ref, regions, gridPoint) {
-  const secondCountryRegion = regions.find(region => region.country !== regions[0].country)
-  const isInSecondCountry = secondCountryRegion && isInPolygon(getCountryZone(ref), gridPoint)
-  return isInSecondCountry ? secondCountryRegion : regions[0]
+function getSquareData(system, gridPoint) {
+  const column = Math.floor(gridPoint.easting / SQUARE_SIZE_M)
+  const row = Math.floor(gridPoint.northing / SQUARE_SIZE_M)
+  const key = row * MAX_COLUMN_COUNT + column
+  const cache = squareDataBySystem[system]
+  if (!cache.has(key)) cache.set(key, readSquareData(formatSquareRef(system, gridPoint)))
+  return cache.get(key)
+}
+
+function selectRegion({ regions, countryZone }, gridPoint) {
+  if (!countryZone || !isInPolygon(countryZone, gridPoint)) return regions[0]
+  return regions.find(region => region.country !== regions[0].country)
 }
 
 function resolveGridPoint(system, gridPoint) {
-  const ref = formatSquareRef(system, gridPoint)
-  const regions = listSquareRegions(ref)
-  if (regions.length === 0) return createResult({ status: 'sea', ref, system, gridPoint })
+  const squareData = getSquareData(system, gridPoint)
+  const { ref, regions, offshoreZone } = squareData
+  if (regions.length === 0) return createResult('sea', ref, system, gridPoint)
 
-  const region = selectRegion(ref, regions, gridPoint)
-  const offshoreZone = getOffshoreZone(ref)
+  const { easting, northing } = gridPoint
+  const { name: region, country } = selectRegion(squareData, gridPoint)
   const isOffshore = offshoreZone !== null && isInPolygon(offshoreZone, gridPoint)
-  return createResult({ status: 'valid', ref, system, gridPoint, region, isOffshore })
+  return { status: 'valid', ref, system, easting, northing, country, region, isOffshore }
 }
 
 /**
@@ -49,13 +65,17 @@ function resolveGridPoint(system, gridPoint) {
  * - 'outside' has nothing, and is also the result for coordinates that are not on Earth.
  */
 export function resolvePosition(position) {
-  for (const boundary of listBoundariesNear(position, 0)) {
+  const boundaries = listBoundaries()
+  for (let index = 0; index < boundaries.length; index++) {
+    const boundary = boundaries[index]
+    if (!isNearBounds(boundary, position, 0)) continue
+
     const { id, system } = boundary
     const gridPoint = projectToGrid(system, position)
     if (!isInPolygon(getBoundaryPolygon(boundary), gridPoint)) continue
 
-    if (id === 'ROI') return createResult({ status: 'roi', system, gridPoint })
+    if (id === 'ROI') return createResult('roi', null, system, gridPoint)
     return resolveGridPoint(system, gridPoint)
   }
-  return createResult({ status: 'outside' })
+  return createResult('outside', null, null, NO_GRID_POINT)
 }

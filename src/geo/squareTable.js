@@ -10,20 +10,28 @@ export const COUNTRIES = [
 
 let squareTable
 
+function loadSquareTable() {
+  const { regions, disputedRefs, regionIndexesByRef } = require('../data/squares.json')
+  const getRegionAt = index => regions[index]
+  const regionsByRef = new Map()
+  for (const ref in regionIndexesByRef) {
+    regionsByRef.set(ref, regionIndexesByRef[ref].map(getRegionAt))
+  }
+  return { regions, disputedRefs, regionsByRef }
+}
+
 function getSquareTable() {
-  squareTable ??= require('../data/squares.json')
+  squareTable ??= loadSquareTable()
   return squareTable
 }
 
 export function listValidRefs() {
-  return Object.keys(getSquareTable().regionIndexesByRef)
+  return Array.from(getSquareTable().regionsByRef.keys())
 }
 
 /** Lists a square's regions `{ name, country }`, largest first. Only a valid square has any. */
 export function listSquareRegions(ref) {
-  const { regions, regionIndexesByRef } = getSquareTable()
-  const regionIndexes = regionIndexesByRef[ref]
-  return Array.isArray(regionIndexes) ? regionIndexes.map(index => regions[index]) : []
+  return getSquareTable().regionsByRef.get(ref) ?? []
 }
 
 /** Tests whether the map data and the published list of squares disagree about `ref`. */
@@ -37,7 +45,9 @@ export function isDisputedRef(ref) {
  */
 export function getRegion(ref, country) {
   const regions = listSquareRegions(ref)
-  return (regions.find(region => region.country === country) ?? regions[0])?.name ?? null
+  if (regions.length === 0) return null
+  if (regions[0].country === country) return regions[0].name
+  return (regions.find(region => region.country === country) ?? regions[0]).name
 }
 
 /** Returns the country of the region named `regionName`, or null if there is no such region. */

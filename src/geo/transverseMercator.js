@@ -27,15 +27,30 @@ function computeCoefficients(series, thirdFlattening) {
 }
 
 // Converts between the projection of the conformal sphere and that of the ellipsoid. `east` and
-// `north` are in units of the rectifying radius.
+// `north` are in units of the rectifying radius. The terms' angles are 2, 4 and 6 times these, so
+// each term's functions follow from the previous term's by the angle sum identities.
 function applySeries(coefficients, east, north) {
-  const result = { east, north }
+  const sinStep = Math.sin(2 * north)
+  const cosStep = Math.cos(2 * north)
+  const sinhStep = Math.sinh(2 * east)
+  const coshStep = Math.cosh(2 * east)
+  let sin = 0
+  let cos = 1
+  let sinh = 0
+  let cosh = 1
+  let eastSum = east
+  let northSum = north
   for (let index = 0; index < coefficients.length; index++) {
-    const multiple = 2 * (index + 1)
-    result.east += coefficients[index] * Math.cos(multiple * north) * Math.sinh(multiple * east)
-    result.north += coefficients[index] * Math.sin(multiple * north) * Math.cosh(multiple * east)
+    const previousSin = sin
+    const previousSinh = sinh
+    sin = previousSin * cosStep + cos * sinStep
+    cos = cos * cosStep - previousSin * sinStep
+    sinh = previousSinh * coshStep + cosh * sinhStep
+    cosh = cosh * coshStep + previousSinh * sinhStep
+    eastSum += coefficients[index] * cos * sinh
+    northSum += coefficients[index] * sin * cosh
   }
-  return result
+  return { east: eastSum, north: northSum }
 }
 
 /**

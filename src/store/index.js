@@ -1,5 +1,6 @@
 export * from './actions'
 export * from './createAppStore'
+export * from './csv'
 export * from './device'
 export * from './live'
 export * from './notices'

@@ -5,7 +5,7 @@ import { isBlankCell, isBlankRow, readRows } from './readRows'
 const NAMES_BY_COLUMN = {
   ref: ['ref', 'square', 'wabsquare', 'wab', 'reference'],
   date: ['dateutc', 'date', 'datetimeutc', 'datetime'],
-  time: ['timeutc', 'time', 'utc'],
+  time: ['timeutc', 'time', 'timegmt', 'timez', 'utc', 'gmt'],
   region: ['region', 'county'],
   country: ['country'],
   type: ['type'],
@@ -32,7 +32,8 @@ export function normaliseName(name) {
 /**
  * Finds the first row that names a square column and a date column, under whichever delimiter and
  * line ending give one. Titles and a `sep=` line above it are skipped. Returns
- * `{ dialect, line, names, indexByColumn, ignoredColumnNames }`, or throws a CsvFileError.
+ * `{ dialect, line, names, indexByColumn, ignoredColumnNames, isPadded }`, or throws a CsvFileError.
+ * `isPadded` means that the file has spaces after its delimiters.
  */
 export function* findHeaderInSteps(text) {
   const opening = text.slice(0, HEADER_SEARCH_LENGTH)
@@ -87,5 +88,6 @@ function createHeader({ cells, line }, keys, dialect) {
   const ignoredColumnNames = names
     .filter((name, index) => !usedIndexes.includes(index) && !isBlankCell(name))
     .map(formatExcerpt)
-  return { dialect, line, names, indexByColumn, ignoredColumnNames }
+  const isPadded = cells.some(cell => cell.startsWith(' '))
+  return { dialect, line, names, indexByColumn, ignoredColumnNames, isPadded }
 }

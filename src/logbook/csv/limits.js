@@ -1,44 +1,40 @@
 import { formatCount } from '../../tools'
 import { CsvFileError } from './CsvError'
-import { isDataRow } from './header'
-import { readRows } from './readRows'
+import { findLineEnd } from './readRows'
 
-const MAX_IMPORT_SIZE_MB = 25
-const MAX_IMPORT_ROW_COUNT = 100_000
-
+const MAX_SIZE_MB = 25
+const MAX_ROW_COUNT = 100_000
 const BYTES_PER_MB = 1_000_000
-const LINES_PER_STEP = 5000
+const LINES_PER_STEP = 500
 
 export function assertImportSize(sizeBytes) {
-  if (sizeBytes > MAX_IMPORT_SIZE_MB * BYTES_PER_MB) {
-    throw new CsvFileError('fileTooLarge', { limit: MAX_IMPORT_SIZE_MB })
+  if (sizeBytes > MAX_SIZE_MB * BYTES_PER_MB) {
+    throw new CsvFileError('fileTooLarge', { limit: MAX_SIZE_MB })
   }
 }
 
-/** Refuses too many rows before any of them is converted to a visit. */
-export function* assertRowCountInSteps(text, header) {
-  // Counting lines is far cheaper than parsing, and a file never has more rows than lines.
-  const maxLineCount = header.line + MAX_IMPORT_ROW_COUNT
-  if (!(yield* hasMoreLinesInSteps(text, header.dialect.newline, maxLineCount))) return
+export function assertRowCount(rowCount) {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new CsvFileError('tooManyRows', { limit: formatCount(MAX_ROW_COUNT) })
+  }
+}
 
+/**
+ * Refuses too many rows without parsing them, by counting the lines that start outside quotes and
+ * contain a digit. A stray quote hides rows from this estimate, so the parser counts again.
+ */
+export function* assertEstimatedRowCountInSteps(text, header) {
   let rowCount = 0
-  for (const row of readRows(text, header.dialect)) {
-    if (isDataRow(row, header)) rowCount++
-    if (rowCount > MAX_IMPORT_ROW_COUNT) {
-      throw new CsvFileError('tooManyRows', { limit: formatCount(MAX_IMPORT_ROW_COUNT) })
-    }
-    yield 0
-  }
-}
+  let isInsideQuotes = false
+  for (let offset = 0, line = 1; offset < text.length; line++) {
+    const lineText = text.slice(offset, findLineEnd(text, offset, header.dialect.newline))
+    offset += lineText.length
 
-function* hasMoreLinesInSteps(text, newline, maxLineCount) {
-  let offset = 0
-  for (let lineCount = 1; lineCount <= maxLineCount; lineCount++) {
-    const newlineOffset = text.indexOf(newline, offset)
-    if (newlineOffset === -1) return false
+    if (line > header.line && !isInsideQuotes && /\d/.test(lineText)) rowCount++
+    assertRowCount(rowCount)
 
-    offset = newlineOffset + 1
-    if (lineCount % LINES_PER_STEP === 0) yield 0
+    const quoteCount = lineText.split('"').length - 1
+    if (quoteCount % 2 === 1) isInsideQuotes = !isInsideQuotes
+    if (line % LINES_PER_STEP === 0) yield 0
   }
-  return offset < text.length
 }

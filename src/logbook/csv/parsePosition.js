@@ -2,6 +2,8 @@ import { CsvError } from './CsvError'
 
 const NUMBER_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d{3}$/
+const UNIT_PATTERN = /\s*[m°]$/i
+const NO_VALUE_PATTERN = /^(?:|-|#?n\/?a|nan|null|none)$/i
 const MINUS_SIGN = '\u2212'
 
 /** Returns a row's `{ lat, lon, accuracyM }`, null where a cell is empty, or throws a CsvError. */
@@ -22,9 +24,9 @@ export function parsePosition(getCell, delimiter) {
 }
 
 function parseNumber(cell, { min, max = Number.MAX_VALUE, errorCode }) {
-  if (cell === '') return null
+  if (NO_VALUE_PATTERN.test(cell)) return null
 
-  const text = cell.replace(',', '.').replace(MINUS_SIGN, '-')
+  const text = cell.replace(UNIT_PATTERN, '').replace(',', '.').replace(MINUS_SIGN, '-')
   const number = Number(text)
   if (!NUMBER_PATTERN.test(text) || number < min || number > max) {
     throw new CsvError(errorCode, { cell })

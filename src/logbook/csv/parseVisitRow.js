@@ -37,7 +37,7 @@ export function parseVisitRow(row, header, nowMs) {
     at: timeMs,
     type: parseOption(getCell('type'), TYPE_BY_NAME, 'unknownType'),
     source: parseOption(getCell('source'), SOURCE_BY_NAME, 'unknownSource'),
-    notes: parseNotes(getRawCell('notes')),
+    notes: parseNotes(header.isPadded ? getCell('notes') : getRawCell('notes')),
     ...position
   })
   return { visit, assumptions: country ? assumptions : [...assumptions, 'largestCountry'] }

@@ -35,6 +35,14 @@ describe('an imported row', () => {
       { lat: 52.825, lon: -1.77 }
     ],
     [{ lat: '51.5', lon: '-5.2E-05' }, { lon: -0.000052 }],
+    [
+      { lat: '52.8°', lon: '-1.7°', accuracy_m: '8 m' },
+      { lat: 52.8, lon: -1.7, accuracyM: 8 }
+    ],
+    [
+      { lat: 'n/a', lon: 'NaN', accuracy_m: '-' },
+      { lat: null, lon: null, accuracyM: null }
+    ],
     [{ accuracy_m: '0' }, { accuracyM: 0 }],
     [{ notes: '  spaced  ' }, { notes: '  spaced  ' }],
     [{ notes: '-10 dB' }, { notes: '-10 dB' }],

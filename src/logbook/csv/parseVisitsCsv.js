@@ -1,7 +1,7 @@
 import { CsvError, CsvFileError } from './CsvError'
 import { createDuplicateTest } from './duplicates'
 import { findHeaderInSteps, isDataRow } from './header'
-import { assertImportSize, assertRowCountInSteps } from './limits'
+import { assertEstimatedRowCountInSteps, assertImportSize, assertRowCount } from './limits'
 import { isMonthFirstDate } from './parseDate'
 import { parseVisitRow } from './parseVisitRow'
 import { readRows } from './readRows'
@@ -33,7 +33,7 @@ export function* parseVisitsCsvInSteps(text, { visitsByRef = {}, nowMs = Infinit
     // UTF-8 takes at least one byte for each UTF-16 code unit.
     assertImportSize(text.length)
     const header = yield* findHeaderInSteps(text)
-    yield* assertRowCountInSteps(text, header)
+    yield* assertEstimatedRowCountInSteps(text, header)
     return yield* parseRowsInSteps(text, header, { visitsByRef, nowMs })
   } catch (error) {
     if (!(error instanceof CsvFileError)) throw error
@@ -46,10 +46,12 @@ function* parseRowsInSteps(text, header, { visitsByRef, nowMs }) {
   const isDuplicate = createDuplicateTest(visitsByRef)
   const assumptions = new Set()
   const refs = new Set()
+  let rowCount = 0
 
   for (const row of readRows(text, header.dialect)) {
     yield row.endOffset / text.length
     if (!isDataRow(row, header)) continue
+    assertRowCount(++rowCount)
 
     const { visit, error, assumptions: rowAssumptions } = tryParseRow(row, header, nowMs)
     rowAssumptions?.forEach(assumption => assumptions.add(assumption))

@@ -20,6 +20,7 @@ describe('the layout of a file', () => {
     ['no final line ending', TEXT.trimEnd()],
     ['semicolons', TEXT.replace(/,/g, ';')],
     ['tabs', TEXT.replace(/,/g, '\t')],
+    ['spaces after delimiters', TEXT.replace(/,/g, ', ')],
     ['a sep= line', `sep=|\n${TEXT.replace(/,/g, '|')}`],
     ['every cell quoted', TEXT.replace(/[^,\n]+/g, '"$&"')],
     ['blank rows', TEXT.replace(/\n/g, '\n\n, ,\n')],
@@ -101,6 +102,11 @@ describe('a whole file', () => {
     ['is a workbook', 'PK\x03\x04\x14\0\x06\0', 'notUtf8'],
     ['is over 25 MB', HEADER.padEnd(25_000_001), 'fileTooLarge'],
     ['has 100,001 rows', HEADER + GOOD_ROW.repeat(100_001), 'tooManyRows'],
+    [
+      'has 100,001 rows after a stray quote',
+      `${HEADER}6" ${GOOD_ROW.repeat(100_001)}`,
+      'tooManyRows'
+    ],
     ['has a month-first date beside a bad square', `${HEADER}ZZ99,1/13/26,`, 'monthFirstDate']
   ])('is refused when it %s', (description, text, code) => {
     expect(parseVisitsCsv(text)).toMatchObject({ isRefused: true, visits: [], errors: [{ code }] })

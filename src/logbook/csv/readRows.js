@@ -72,7 +72,7 @@ function removeCarriageReturn(cells, source) {
   return hasLineEnding ? [...cells.slice(0, -1), lastCell.replace(/\r+$/, '')] : cells
 }
 
-function findLineEnd(text, offset, newline) {
+export function findLineEnd(text, offset, newline) {
   const newlineOffset = text.indexOf(newline, offset)
   return newlineOffset === -1 ? text.length : newlineOffset + 1
 }

@@ -1,0 +1,2 @@
+export * from './exportLog'
+export * from './previewImport'

@@ -14,20 +14,26 @@ function isOverlapping(first, second) {
 export function createCollisionIndex(view) {
   const bands = Array.from({ length: Math.floor(view.height / BAND_HEIGHT_DP) + 1 }, () => [])
 
-  /** Reserves `box` and returns true, unless it leaves the view or overlaps a reserved box. */
-  function reserveBox(box) {
-    const { x, y, width, height } = box
-    if (x < 0 || y < 0 || x + width > view.width || y + height > view.height) return false
-
-    const boxBands = bands.slice(
+  function listBands({ y, height }) {
+    return bands.slice(
       Math.floor(y / BAND_HEIGHT_DP),
       Math.floor((y + height) / BAND_HEIGHT_DP) + 1
     )
-    if (boxBands.some(band => band.some(other => isOverlapping(box, other)))) return false
+  }
 
-    boxBands.forEach(band => band.push(box))
+  /** Tests whether `box` is inside the view and clear of every reserved box. */
+  function isBoxFree(box) {
+    const { x, y, width, height } = box
+    if (x < 0 || y < 0 || x + width > view.width || y + height > view.height) return false
+    return !listBands(box).some(band => band.some(other => isOverlapping(box, other)))
+  }
+
+  /** Reserves `box` if it is free, and returns whether it was. */
+  function reserveBox(box) {
+    if (!isBoxFree(box)) return false
+    listBands(box).forEach(band => band.push(box))
     return true
   }
 
-  return { reserveBox }
+  return { isBoxFree, reserveBox }
 }

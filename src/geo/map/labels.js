@@ -1,27 +1,23 @@
 // Lays out a view's labels so that none overlaps another. A label's `box` is in dp.
 import { resolvePosition } from '../resolvePosition'
-import { BLOCK_SIZE_M, SQUARE_SIZE_M, formatSquareRef, getSquareOrigin } from '../squareRef'
-import { listValidRefs } from '../squareTable'
+import { BLOCK_SIZE_M, SQUARE_SIZE_M, getSquareOrigin } from '../squareRef'
+import { listBlocks } from './blocks'
 import { createCollisionIndex } from './collisionIndex'
-import { getCellCentre, listSquaresInView } from './squares'
-import { layOutTownLabels } from './townLabels'
-import { applyTransform, getPositionAt, listCellOrigins } from './view'
+import { getSquarePoint, listSquaresInView } from './squares'
+import { isTownInBox, layOutMajorTowns, layOutSquareTowns } from './townLabels'
+import { applyTransform, getPositionAt } from './view'
 
+// The side of a square at which each kind of label appears.
+const MIN_MAJOR_TOWN_SQUARE_DP = 8
 const MIN_REF_SQUARE_DP = 44
-const MIN_TOWN_SQUARE_DP = 70
+const MIN_TOWN_SQUARE_DP = 66
+
 const MIN_BLOCK_DP = 30
 
 // The advance of every Roboto Mono glyph, as a fraction of the font size.
 const MONO_GLYPH_WIDTH = 0.6
 
 const PIN_SIZE_DP = 22
-
-let validBlockLetters
-
-function isValidBlock(letters) {
-  validBlockLetters ??= new Set(listValidRefs().map(ref => ref.slice(0, -2)))
-  return validBlockLetters.has(letters)
-}
 
 function measureMonoText(text, fontSize) {
   return { width: text.length * fontSize * MONO_GLYPH_WIDTH, height: fontSize }
@@ -55,20 +51,30 @@ function layOutPin(view, pinnedRef, collisionIndex) {
   const box =
     view.squareSizeDp >= MIN_TOWN_SQUARE_DP
       ? getCornerBox(view, origin, 'right', size)
-      : getCentredBox(getCellCentre(view, origin, SQUARE_SIZE_M), size)
+      : getCentredBox(getSquarePoint(view, origin), size)
   return box && collisionIndex.reserveBox(box) ? box : null
 }
 
-function layOutRefLabels(view, squares, collisionIndex) {
-  const fontSize = view.squareSizeDp >= MIN_TOWN_SQUARE_DP ? 12 : 11
-  return squares.flatMap(({ ref, origin, isValid }) => {
-    const box = getCornerBox(view, origin, 'left', measureMonoText(ref, fontSize))
-    if (!box) return []
+// The grids overlap, so a square without land is labelled only where its own grid applies.
+function isBoxOnOwnGrid(view, box, ref) {
+  const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 }
+  return resolvePosition(getPositionAt(view, centre)).ref === ref
+}
 
-    // The grids overlap, so a square without land is labelled only where its own grid applies.
-    const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 }
-    const isOnOwnGrid = isValid || resolvePosition(getPositionAt(view, centre)).ref === ref
-    return isOnOwnGrid && collisionIndex.reserveBox(box) ? [{ text: ref, box }] : []
+function layOutRefLabels(view, squares, collisionIndex) {
+  const hasTowns = view.squareSizeDp >= MIN_TOWN_SQUARE_DP
+  return squares.flatMap(square => {
+    const { ref, origin, isValid } = square
+    const size = measureMonoText(ref, hasTowns ? 12 : 11)
+    const leftBox = getCornerBox(view, origin, 'left', size)
+    if (!leftBox || (!isValid && !isBoxOnOwnGrid(view, leftBox, ref))) return []
+
+    const boxes =
+      hasTowns && isTownInBox(view, square, leftBox)
+        ? [getCornerBox(view, origin, 'right', size), leftBox]
+        : [leftBox]
+    const box = boxes.filter(Boolean).find(collisionIndex.reserveBox)
+    return box ? [{ text: ref, box }] : []
   })
 }
 
@@ -77,12 +83,17 @@ function layOutBlockLabels(view, collisionIndex) {
   if (blockSizeDp < MIN_BLOCK_DP) return []
 
   const fontSize = Math.round(9 + blockSizeDp / 18)
-  return listCellOrigins(view, BLOCK_SIZE_M).flatMap(origin => {
-    const text = formatSquareRef(origin.system, origin).slice(0, -2)
-    const centre = getCellCentre(view, origin, BLOCK_SIZE_M)
+  return listBlocks().flatMap(({ letters: text, labelPoint }) => {
+    const centre = applyTransform(view.transforms[labelPoint.system], labelPoint)
     const box = getCentredBox(centre, measureMonoText(text, fontSize))
-    return isValidBlock(text) && collisionIndex.reserveBox(box) ? [{ text, box }] : []
+    return collisionIndex.reserveBox(box) ? [{ text, box }] : []
   })
+}
+
+function layOutTownLabels(view, squares, collisionIndex) {
+  if (view.squareSizeDp < MIN_MAJOR_TOWN_SQUARE_DP) return []
+  if (view.squareSizeDp < MIN_TOWN_SQUARE_DP) return layOutMajorTowns(view, collisionIndex)
+  return layOutSquareTowns(view, squares, collisionIndex)
 }
 
 /**
@@ -92,7 +103,6 @@ function layOutBlockLabels(view, collisionIndex) {
 export function layOutLabels(view, pinnedRef) {
   const collisionIndex = createCollisionIndex(view)
   const hasRefs = view.squareSizeDp >= MIN_REF_SQUARE_DP
-  const hasTowns = view.squareSizeDp >= MIN_TOWN_SQUARE_DP
   const squares = hasRefs ? listSquaresInView(view) : []
   const validSquares = squares.filter(square => square.isValid)
   const seaSquares = squares.filter(square => !square.isValid)
@@ -102,6 +112,6 @@ export function layOutLabels(view, pinnedRef) {
     validRefs: layOutRefLabels(view, validSquares, collisionIndex),
     seaRefs: layOutRefLabels(view, seaSquares, collisionIndex),
     blocks: hasRefs ? [] : layOutBlockLabels(view, collisionIndex),
-    towns: hasTowns ? layOutTownLabels(view, validSquares, collisionIndex) : []
+    towns: layOutTownLabels(view, validSquares, collisionIndex)
   }
 }

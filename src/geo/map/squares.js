@@ -3,17 +3,17 @@ import { projectToGrid } from '../grids'
 import { resolvePosition } from '../resolvePosition'
 import { SQUARE_SIZE_M, formatSquareRef, getSquareOrigin } from '../squareRef'
 import { listSquareRegions } from '../squareTable'
-import { applyTransform, getPositionAt, listCellOrigins } from './view'
+import { applyTransform, getPositionAt, listSquareOrigins } from './view'
 
-export function isValidRef(ref) {
+function isValidRef(ref) {
   return listSquareRegions(ref).length > 0
 }
 
-/** Returns the centre in `view` of the cell of side `sizeM` with the given south-west corner. */
-export function getCellCentre(view, { system, easting, northing }, sizeM) {
+/** Returns the centre in `view` of the square with the given south-west corner. */
+export function getSquarePoint(view, { system, easting, northing }) {
   return applyTransform(view.transforms[system], {
-    easting: easting + sizeM / 2,
-    northing: northing + sizeM / 2
+    easting: easting + SQUARE_SIZE_M / 2,
+    northing: northing + SQUARE_SIZE_M / 2
   })
 }
 
@@ -22,14 +22,14 @@ export function locateSquare(view, ref) {
   const origin = getSquareOrigin(ref)
   const { eastX, eastY } = view.transforms[origin.system]
   return {
-    ...getCellCentre(view, origin, SQUARE_SIZE_M),
+    ...getSquarePoint(view, origin),
     rotationDeg: Math.atan2(eastY, eastX) / RADIANS_PER_DEGREE
   }
 }
 
 /** Lists `{ ref, origin, isValid }` for the squares of every grid in `view`. */
 export function listSquaresInView(view) {
-  return listCellOrigins(view, SQUARE_SIZE_M).map(origin => {
+  return listSquareOrigins(view).map(origin => {
     const ref = formatSquareRef(origin.system, origin)
     return { ref, origin, isValid: isValidRef(ref) }
   })

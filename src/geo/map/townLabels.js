@@ -1,12 +1,18 @@
-import { getMainSettlement } from '../search/settlements'
-import { applyTransform } from './view'
+import { getSettlementTable } from '../search/settlements'
+import { getSquarePoint } from './squares'
+import { applyTransform, isPointInView } from './view'
 
 export const TOWN_FONT_SIZE = 12
 
-const LINE_HEIGHT_DP = 16
+const LINE_HEIGHT_DP = 14
+const DOT_RADIUS_DP = 3
 
-// The distance from the centre of a town's dot to its name, and to any other label.
+// The distance from the centre of a town's dot to its name.
 const DOT_CLEARANCE_DP = 6
+
+// Of the most prominent towns, a view considers this many for each dp of a square's side.
+const MAJOR_TOWNS_PER_SQUARE_DP = 30
+const MAJOR_TOWN_SPACING_DP = 64
 
 // Upper bounds of Roboto's advances, as fractions of the font size.
 const GLYPH_WIDTHS = { narrow: 0.35, regular: 0.58, capital: 0.72, wide: 0.89 }
@@ -22,53 +28,102 @@ function estimateWidthDp(text) {
   return widthEm * TOWN_FONT_SIZE
 }
 
-// Lists a name's positions in order of preference: right of the dot, left, above and below. `box`
-// holds both the dot and the name, and `anchor` is on the name's centre line.
-function listPlacements({ x, y }, textWidth) {
-  const row = {
-    y: y - LINE_HEIGHT_DP / 2,
-    width: textWidth + 2 * DOT_CLEARANCE_DP,
-    height: LINE_HEIGHT_DP
-  }
-  const column = {
-    x: x - textWidth / 2,
-    width: textWidth,
-    height: LINE_HEIGHT_DP + DOT_CLEARANCE_DP
-  }
-  return [
-    {
-      textAnchor: 'start',
-      anchor: { x: x + DOT_CLEARANCE_DP, y },
-      box: { ...row, x: x - DOT_CLEARANCE_DP }
-    },
-    {
-      textAnchor: 'end',
-      anchor: { x: x - DOT_CLEARANCE_DP, y },
-      box: { ...row, x: x + DOT_CLEARANCE_DP - row.width }
-    },
-    {
-      textAnchor: 'middle',
-      anchor: { x, y: y - column.height / 2 },
-      box: { ...column, y: y + DOT_CLEARANCE_DP / 2 - column.height }
-    },
-    {
-      textAnchor: 'middle',
-      anchor: { x, y: y + column.height / 2 },
-      box: { ...column, y: y - DOT_CLEARANCE_DP / 2 }
-    }
-  ]
+// Where a name can go, in order of preference: beside the dot, then above or below it. `offset` is
+// from the dot to the name's anchor, on its centre line.
+const PLACEMENTS = [
+  { textAnchor: 'start', offset: { x: DOT_CLEARANCE_DP, y: 0 } },
+  { textAnchor: 'end', offset: { x: -DOT_CLEARANCE_DP, y: 0 } },
+  ...[-11, 11].flatMap(y => [
+    { textAnchor: 'middle', offset: { x: 0, y } },
+    { textAnchor: 'start', offset: { x: -DOT_CLEARANCE_DP, y } },
+    { textAnchor: 'end', offset: { x: DOT_CLEARANCE_DP, y } }
+  ])
+]
+
+// The fraction of a name's width that is to the left of its anchor.
+const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 }
+
+function listCandidates(text, dot) {
+  const width = estimateWidthDp(text)
+  return PLACEMENTS.map(({ textAnchor, offset }) => {
+    const anchor = { x: dot.x + offset.x, y: dot.y + offset.y }
+    const x = anchor.x - width * ANCHOR_FRACTIONS[textAnchor]
+    const y = anchor.y - LINE_HEIGHT_DP / 2
+    return { text, dot, anchor, textAnchor, box: { x, y, width, height: LINE_HEIGHT_DP } }
+  })
+}
+
+// Reserves a town's dot and the first of its `candidates` that is free, or else neither.
+function reserveCandidate(candidates, collisionIndex) {
+  const { x, y } = candidates[0].dot
+  const dotSize = 2 * DOT_RADIUS_DP
+  const dotBox = { x: x - DOT_RADIUS_DP, y: y - DOT_RADIUS_DP, width: dotSize, height: dotSize }
+  if (!collisionIndex.isBoxFree(dotBox)) return undefined
+
+  const label = candidates.find(({ box }) => collisionIndex.reserveBox(box))
+  if (label) collisionIndex.reserveBox(dotBox)
+  return label
+}
+
+function isBoxInSquare({ x, y, width, height }, squareCentre, squareSizeDp) {
+  return (
+    Math.abs(x + width / 2 - squareCentre.x) <= (squareSizeDp - width) / 2 &&
+    Math.abs(y + height / 2 - squareCentre.y) <= (squareSizeDp - height) / 2
+  )
+}
+
+// `index` is a row of the settlement table, which has the most prominent first.
+function locateTown(view, index) {
+  const { eastings, northings, regions, regionIndexes } = getSettlementTable()
+  const transform = view.transforms[regions[regionIndexes[index]].system]
+  return applyTransform(transform, { easting: eastings[index], northing: northings[index] })
+}
+
+/** Tests whether `box` would cover the dot of the main town of `square`. */
+export function isTownInBox(view, square, { x, y, width, height }) {
+  const index = getSettlementTable().mainIndexByRef[square.ref]
+  if (index === undefined) return false
+
+  const dot = locateTown(view, index)
+  return (
+    Math.abs(x + width / 2 - dot.x) < width / 2 + DOT_CLEARANCE_DP &&
+    Math.abs(y + height / 2 - dot.y) < height / 2 + DOT_CLEARANCE_DP
+  )
 }
 
 /** Returns `{ text, dot, anchor, textAnchor, box }` for each square's main town that has room. */
-export function layOutTownLabels(view, squares, collisionIndex) {
-  return squares.flatMap(({ ref, origin }) => {
-    const town = getMainSettlement(ref)
-    if (!town) return []
+export function layOutSquareTowns(view, squares, collisionIndex) {
+  const { names, mainIndexByRef } = getSettlementTable()
+  const towns = squares
+    .map(({ ref, origin }) => ({ origin, index: mainIndexByRef[ref] }))
+    .filter(({ index }) => index !== undefined)
+    .sort((first, second) => first.index - second.index)
 
-    const dot = applyTransform(view.transforms[origin.system], town)
-    const placement = listPlacements(dot, estimateWidthDp(town.name)).find(({ box }) =>
-      collisionIndex.reserveBox(box)
+  return towns.flatMap(({ origin, index }) => {
+    const squareCentre = getSquarePoint(view, origin)
+    const candidates = listCandidates(names[index], locateTown(view, index))
+    // A name that crosses a grid line could be read as being in the next square.
+    const preferred = candidates.filter(({ box }) =>
+      isBoxInSquare(box, squareCentre, view.squareSizeDp)
     )
-    return placement ? [{ ...placement, ref, text: town.name, dot }] : []
+    return reserveCandidate(preferred.concat(candidates), collisionIndex) ?? []
   })
+}
+
+/** Returns the same for a well-spaced few of the most prominent towns in `view`. */
+export function layOutMajorTowns(view, collisionIndex) {
+  const { names } = getSettlementTable()
+  const townCount = Math.min(view.squareSizeDp * MAJOR_TOWNS_PER_SQUARE_DP, names.length)
+  const labels = []
+  const isCrowded = ({ x, y }) =>
+    labels.some(({ dot }) => (dot.x - x) ** 2 + (dot.y - y) ** 2 < MAJOR_TOWN_SPACING_DP ** 2)
+
+  for (let index = 0; index < townCount; index++) {
+    const dot = locateTown(view, index)
+    if (!isPointInView(view, dot) || isCrowded(dot)) continue
+
+    const label = reserveCandidate(listCandidates(names[index], dot), collisionIndex)
+    if (label) labels.push(label)
+  }
+  return labels
 }

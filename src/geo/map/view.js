@@ -65,7 +65,10 @@ function fitTransform(system, { centre, metresPerDp, width, height }) {
   }
 }
 
-/** Creates a view of `width` by `height` dp around `centre`: `{ system, easting, northing }`. */
+/**
+ * Creates a view from `{ centre, metresPerDp, width, height, isStatic }`. `centre` is
+ * `{ system, easting, northing }`, and `isStatic` says that the view's edges are those on screen.
+ */
 export function createView(options) {
   return {
     ...options,
@@ -91,17 +94,18 @@ export function getViewBounds({ width, height, transforms }, system) {
   }
 }
 
-/** Lists the south-west corner of each cell of side `sizeM` in `view`, on all three grids. */
-export function listCellOrigins(view, sizeM) {
+/** Lists the south-west corner of each square in `view`, on all three grids. */
+export function listSquareOrigins(view) {
   const origins = []
   for (const [system, gridBounds] of Object.entries(GRID_BOUNDS)) {
     const bounds = getViewBounds(view, system)
-    const west = Math.floor(Math.max(bounds.west, gridBounds.west) / sizeM) * sizeM
-    const south = Math.floor(Math.max(bounds.south, gridBounds.south) / sizeM) * sizeM
+    const west = Math.floor(Math.max(bounds.west, gridBounds.west) / SQUARE_SIZE_M) * SQUARE_SIZE_M
+    const south =
+      Math.floor(Math.max(bounds.south, gridBounds.south) / SQUARE_SIZE_M) * SQUARE_SIZE_M
     const east = Math.min(bounds.east, gridBounds.east)
     const north = Math.min(bounds.north, gridBounds.north)
-    for (let northing = south; northing < north; northing += sizeM) {
-      for (let easting = west; easting < east; easting += sizeM) {
+    for (let northing = south; northing < north; northing += SQUARE_SIZE_M) {
+      for (let easting = west; easting < east; easting += SQUARE_SIZE_M) {
         origins.push({ system, easting, northing })
       }
     }

@@ -1,7 +1,7 @@
-// A camera is `{ west, north, metresPerDp }`: the OSGB coordinates of the map's top left corner, and
-// its scale. `size` is the map's `{ width, height }` in dp. The worklets also run on the UI thread,
-// and are not hoisted, so each comes after those that it calls.
-import { createView } from '../../geo/map'
+// A camera is `{ west, north, metresPerDp }`: the OSGB coordinates of the map's top left corner,
+// and its scale. `size` is the map's `{ width, height }` in dp. The worklets also run on the UI
+// thread, and are not hoisted, so each comes after those that it calls.
+import { createView, isPointInView, locateSquare } from '../../geo/map'
 
 export const MIN_METRES_PER_DP = 32
 export const ZOOM_STEP = 2.5
@@ -106,4 +106,10 @@ export function createCameraView(camera, size, marginDp = 0) {
     width: size.width + 2 * marginDp,
     height: size.height + 2 * marginDp
   })
+}
+
+/** Returns the point that the zoom buttons keep still: the selected square, if it is in view. */
+export function getZoomFocus(camera, size, selectedRef) {
+  const point = selectedRef && locateSquare(createCameraView(camera, size), selectedRef)
+  return point && isPointInView(size, point) ? point : { x: size.width / 2, y: size.height / 2 }
 }

@@ -10,7 +10,6 @@ import { createGridMapView } from './gridMapView'
 import { MapCanvas } from './MapCanvas'
 import { PositionMarker } from './PositionMarker'
 import { buildShading } from './shading'
-import { SquareOutline } from './SquareOutline'
 import { useLayoutSize } from './useLayoutSize'
 import { useMapPalette } from './useMapPalette'
 
@@ -20,7 +19,8 @@ const NO_VISITS = {}
 
 /**
  * A fixed map that fills the size that `style` gives it, with `children` on top. It is centred on
- * the square `centreRef`, or else on the square that holds `centre`: `{ system, easting, northing }`.
+ * the square `centreRef`, or else on the square that holds `centre`, which is
+ * `{ system, easting, northing }`.
  */
 export function GridMap({ centreRef, centre, isMuted = false, style, children, ...contentProps }) {
   const { t } = useTranslation()
@@ -71,10 +71,15 @@ function MapContent({
 
   return (
     <>
-      <MapCanvas view={view} shading={shading} pinnedRef={pinnedRef} palette={palette} />
-      {highlightedRef && (
-        <SquareOutline view={view} squareRef={highlightedRef} color={palette.highlight} />
-      )}
+      <View style={styles.untouchable}>
+        <MapCanvas
+          view={view}
+          shading={shading}
+          highlightedRef={highlightedRef}
+          pinnedRef={pinnedRef}
+          palette={palette}
+        />
+      </View>
       {fixPoint && isPointInView(view, fixPoint) && (
         <View
           testID="position"
@@ -114,4 +119,8 @@ function getCentreGridPoint({ system, easting, northing }) {
   return { system, easting: snapToCentre(easting), northing: snapToCentre(northing) }
 }
 
-const styles = StyleSheet.create({ root: { overflow: 'hidden' } })
+const styles = StyleSheet.create({
+  root: { overflow: 'hidden' },
+  // react-native-svg would otherwise hit-test the whole coastline at each touch.
+  untouchable: { pointerEvents: 'none' }
+})

@@ -2,6 +2,7 @@ import { Circle, G, Path, Text } from 'react-native-svg'
 
 import { TOWN_FONT_SIZE, layOutLabels } from '../../geo/map'
 import { FONT_FAMILIES } from '../../styles'
+import { MapPath } from './MapPath'
 
 // The distance from the centre line of Roboto's capitals to the baseline, per unit of font size.
 const BASELINE_OFFSET = 0.355
@@ -17,7 +18,7 @@ export function LabelLayer({ view, pinnedRef, palette }) {
   const halo = {
     fill: 'none',
     stroke: palette.land,
-    strokeOpacity: 0.6,
+    strokeOpacity: 0.7,
     strokeWidth: 2.5,
     strokeLinejoin: 'round'
   }
@@ -30,7 +31,7 @@ export function LabelLayer({ view, pinnedRef, palette }) {
       <MonoLabels labels={validRefs} fill={palette.validLabel} />
       <TownNames towns={towns} {...halo} />
       <TownNames towns={towns} fill={palette.townLabel} />
-      <Path
+      <MapPath
         d={towns.map(({ dot }) => `M${dot.x.toFixed(1)} ${dot.y.toFixed(1)}h0.1`).join('')}
         stroke={palette.townLabel}
         strokeWidth={TOWN_DOT_SIZE_DP}
@@ -67,9 +68,9 @@ function MonoLabels({ labels, ...paintProps }) {
 }
 
 function TownNames({ towns, ...paintProps }) {
-  return towns.map(({ ref, text, anchor, textAnchor }) => (
+  return towns.map(({ text, anchor, textAnchor }, index) => (
     <Text
-      key={ref}
+      key={index}
       x={anchor.x}
       y={anchor.y + TOWN_FONT_SIZE * BASELINE_OFFSET}
       textAnchor={textAnchor}

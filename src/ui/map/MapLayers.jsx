@@ -1,9 +1,13 @@
-import { G, Path } from 'react-native-svg'
+import { G } from 'react-native-svg'
 
 import { SQUARE_SIZE_M } from '../../geo'
 import { formatSvgTransform, selectGridPaths } from '../../geo/map'
+import { MapPath } from './MapPath'
 
-const MIN_LINED_SQUARE_DP = 10
+// The 10 km lines fade in between these sides of a square.
+const MIN_LINED_SQUARE_DP = 8
+const FULLY_LINED_SQUARE_DP = 28
+const GRID_LINE_OPACITY = 0.26
 
 // Small squares need solid colour to be seen, and large ones have to show the map through it.
 const MAX_OPAQUE_SQUARE_DP = 8
@@ -13,8 +17,8 @@ const MIN_SHADING_OPACITY = 0.3
 export function LandLayer({ land, palette }) {
   return (
     <G transform={land.transform}>
-      <Path d={land.paths.outsideLand} fill={palette.outsideLand} />
-      <Path d={land.paths.land} fill={palette.land} />
+      <MapPath d={land.paths.outsideLand} fill={palette.outsideLand} />
+      <MapPath d={land.paths.land} fill={palette.land} />
     </G>
   )
 }
@@ -22,7 +26,7 @@ export function LandLayer({ land, palette }) {
 /** Goes under LandLayer, whose fill hides the inner half of the stroke and the edges of tiles. */
 export function CoastLayer({ land, palette }) {
   return (
-    <Path
+    <MapPath
       d={land.paths.outsideLand + land.paths.land}
       transform={land.transform}
       fill="none"
@@ -33,15 +37,16 @@ export function CoastLayer({ land, palette }) {
   )
 }
 
-export function BorderLayer({ land, palette }) {
+export function BorderLayer({ view, land, palette }) {
+  const width = (view.squareSizeDp < MIN_LINED_SQUARE_DP ? 0.75 : 1.25) * land.unitsPerDp
   return (
-    <Path
+    <MapPath
       d={land.paths.borders}
       transform={land.transform}
       fill="none"
       stroke={palette.border}
-      strokeWidth={1.25 * land.unitsPerDp}
-      strokeDasharray={[5 * land.unitsPerDp, 2.5 * land.unitsPerDp]}
+      strokeWidth={width}
+      strokeDasharray={[4 * width, 2 * width]}
       strokeLinejoin="round"
     />
   )
@@ -55,7 +60,7 @@ function getShadingOpacity({ squareSizeDp }) {
 export function ShadingLayer({ view, shading, palette, opacity = getShadingOpacity(view) }) {
   return Object.entries(shading).flatMap(([kind, pathBySystem]) =>
     Object.entries(pathBySystem).map(([system, path]) => (
-      <Path
+      <MapPath
         key={`${kind}-${system}`}
         testID={`${kind}-${system}`}
         d={path}
@@ -70,10 +75,21 @@ export function ShadingLayer({ view, shading, palette, opacity = getShadingOpaci
 export function GridLayer({ view, palette }) {
   const { paths, transform, unitsPerDp } = selectGridPaths(view)
   const hasSquareLines = view.squareSizeDp >= MIN_LINED_SQUARE_DP
+  const fadeFraction = Math.min(view.squareSizeDp / FULLY_LINED_SQUARE_DP, 1)
   return (
-    <G transform={transform} fill="none" stroke={palette.gridLine} strokeOpacity={0.26}>
-      {hasSquareLines && <Path d={paths.squareLines + paths.limits} strokeWidth={unitsPerDp} />}
-      <Path d={paths.blockLines} strokeWidth={(hasSquareLines ? 1.75 : 0.75) * unitsPerDp} />
+    <G transform={transform} fill="none" stroke={palette.gridLine}>
+      {hasSquareLines && (
+        <MapPath
+          d={paths.squareLines + paths.limits}
+          strokeWidth={unitsPerDp}
+          strokeOpacity={GRID_LINE_OPACITY * fadeFraction}
+        />
+      )}
+      <MapPath
+        d={paths.blockLines}
+        strokeWidth={(hasSquareLines ? 1.5 : 0.75) * unitsPerDp}
+        strokeOpacity={GRID_LINE_OPACITY}
+      />
     </G>
   )
 }

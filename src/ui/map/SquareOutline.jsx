@@ -1,23 +1,21 @@
-import { StyleSheet, View } from 'react-native'
+import { Path } from 'react-native-svg'
 
 import { locateSquare } from '../../geo/map'
 
-const BORDER_WIDTH = 3
-const MIN_SIZE = 14
+const MIN_SIZE_DP = 11
 
-export function SquareOutline({ view, squareRef, color }) {
+export function SquareOutline({ view, squareRef, palette }) {
   const { x, y, rotationDeg } = locateSquare(view, squareRef)
-  const size = Math.max(view.squareSizeDp + BORDER_WIDTH, MIN_SIZE)
-  const frame = {
-    left: x - size / 2,
-    top: y - size / 2,
-    width: size,
-    height: size,
-    transform: [{ rotate: `${rotationDeg.toFixed(2)}deg` }]
-  }
-  return <View testID="square-outline" style={[styles.root, frame, { borderColor: color }]} />
+  const size = Math.max(view.squareSizeDp, MIN_SIZE_DP)
+  return (
+    <Path
+      testID="square-outline"
+      d={`M${-size / 2} ${-size / 2}h${size}v${size}h${-size}z`}
+      transform={`translate(${x.toFixed(2)} ${y.toFixed(2)}) rotate(${rotationDeg.toFixed(2)})`}
+      fill="none"
+      stroke={palette.highlight}
+      strokeWidth={3}
+      strokeLinejoin="round"
+    />
+  )
 }
-
-const styles = StyleSheet.create({
-  root: { position: 'absolute', borderWidth: BORDER_WIDTH, borderRadius: BORDER_WIDTH }
-})

@@ -1,3 +1,4 @@
+export { EdgeFade } from './EdgeFade'
 export { GridMap, MAX_TAP_DISTANCE } from './GridMap'
 export { MapCanvas } from './MapCanvas'
 export { LandLayer, ShadingLayer } from './MapLayers'

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-/** Returns `[size, handleLayout]`. `size` is `{ width, height }`, or null until the view has an area. */
+/** Returns `[size, handleLayout]`. `size` is `{ width, height }`, or null before any layout. */
 export function useLayoutSize() {
   const [size, setSize] = useState(null)
 

@@ -8,7 +8,7 @@ function createPalette({ colors }) {
     coast: colors.mapCoast,
     border: colors.mapBorder,
     gridLine: colors.mapSeaLabel,
-    validLabel: colors.onNeutral,
+    validLabel: colors.onSurface,
     seaLabel: colors.mapSeaLabel,
     townLabel: colors.onNeutral,
     visited: colors.visited,

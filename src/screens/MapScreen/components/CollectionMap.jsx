@@ -1,11 +1,11 @@
-import { useCallback, useMemo } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 
 import { findRefAt } from '../../../geo/map'
 import { selectPinnedRef } from '../../../store'
-import { MapCanvas, SquareOutline, buildShading, useLayoutSize, useMapPalette } from '../../../ui'
+import { MapCanvas, buildShading, useLayoutSize, useMapPalette } from '../../../ui'
 import { useFocusedSelector } from '../../hooks'
 import { OVERSCAN_DP, createCameraView } from '../camera'
 import { useCamera } from '../useCamera'
@@ -14,6 +14,7 @@ import { Backdrop } from './Backdrop'
 import { WorldFrame, WorldLayer } from './CameraLayers'
 import { MapControls, MapLegend } from './MapControls'
 import { OwnPosition } from './OwnPosition'
+import { SelectionOutline } from './SelectionOutline'
 
 /** The map of every square. `onSelectSquare` receives null for a tap outside WAB. */
 export function CollectionMap(props) {
@@ -36,9 +37,10 @@ function MapContent({ size, palette, visitsByRef, selectedRef, onSelectSquare })
   const pinnedRef = useFocusedSelector(selectPinnedRef)
   const cameraControl = useCamera(size)
   const { liveCamera, settledCamera } = cameraControl
+  const canvasSize = useCanvasSize(size)
   const view = useMemo(
-    () => createCameraView(settledCamera, size, OVERSCAN_DP),
-    [settledCamera, size]
+    () => createCameraView(settledCamera, canvasSize, OVERSCAN_DP),
+    [settledCamera, canvasSize]
   )
   const shading = useMemo(() => buildShading(Object.keys(visitsByRef), visitsByRef), [visitsByRef])
   const selectSquareAt = useCallback(
@@ -54,7 +56,7 @@ function MapContent({ size, palette, visitsByRef, selectedRef, onSelectSquare })
         <WorldFrame view={view}>
           <MapCanvas view={view} shading={shading} pinnedRef={pinnedRef} palette={palette} />
           {selectedRef && (
-            <SquareOutline view={view} squareRef={selectedRef} color={palette.highlight} />
+            <SelectionOutline view={view} squareRef={selectedRef} palette={palette} />
           )}
         </WorldFrame>
       </WorldLayer>
@@ -67,9 +69,16 @@ function MapContent({ size, palette, visitsByRef, selectedRef, onSelectSquare })
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>
-      <MapControls cameraControl={cameraControl} size={size} />
+      <MapControls cameraControl={cameraControl} size={size} selectedRef={selectedRef} />
     </>
   )
+}
+
+/** Follows `size` except for a loss of height, so that opening the card does not redraw the map. */
+function useCanvasSize(size) {
+  const [canvasSize, setCanvasSize] = useState(size)
+  if (size.width !== canvasSize.width || size.height > canvasSize.height) setCanvasSize(size)
+  return canvasSize
 }
 
 const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } })

@@ -12,21 +12,22 @@ import {
   ZOOM_STEP,
   createCamera,
   getMaxMetresPerDp,
+  getZoomFocus,
   zoomCamera
 } from '../camera'
 
 // Close enough for references and towns.
 const CENTRED_METRES_PER_DP = 125
 
-export function MapControls({ cameraControl, size }) {
+export function MapControls({ cameraControl, size, selectedRef }) {
   const { settledCamera, targetCamera, animateCamera } = cameraControl
   const { t } = useTranslation()
   const store = useStore()
   const styles = useStyles(createStyles)
 
   function zoomBy(factor) {
-    const centre = { x: size.width / 2, y: size.height / 2 }
-    animateCamera(zoomCamera(targetCamera.get(), factor, centre, size))
+    const camera = targetCamera.get()
+    animateCamera(zoomCamera(camera, factor, getZoomFocus(camera, size, selectedRef), size))
   }
 
   function centreOnFix() {
@@ -82,6 +83,8 @@ function createStyles({ colors }) {
       position: 'absolute',
       top: SPACE * 1.5,
       borderRadius: SPACE * 1.5,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.background,
       backgroundColor: colors.card,
       boxShadow: `0 1px 4px -1px ${colors.backdrop}`
     },

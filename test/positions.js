@@ -1,7 +1,6 @@
 // Valid squares
 export const MERIDEN = { lat: 52.437, lon: -1.65 } // SP28
 export const COVENTRY = { lat: 52.408, lon: -1.51 } // SP37
-export const WARWICK = { lat: 52.282, lon: -1.585 } // SP26
 export const EDINBURGH = { lat: 55.949, lon: -3.19 } // NT27
 export const BELFAST = { lat: 54.6, lon: -5.93 } // J37
 export const ST_HELIER = { lat: 49.19, lon: -2.105 } // WV64

@@ -62,8 +62,8 @@ function clearAll({ history, runtime }) {
   ids.forEach(id => history.removedIds.add(id))
   Object.assign(history, {
     corruptEntries: {},
-    storedAlertIds: new Set(),
-    knownAlertIds: new Set()
+    storedAlertRefs: new Set(),
+    knownAlertRefs: new Set()
   })
   runtime.store.dispatch(clearAllData())
 }
@@ -105,7 +105,7 @@ function corruptValue({ history, storage }, { index, corruptionName }) {
   const key = pickItem(Object.keys(storage.entries), index)
   if (!key) return
   listVisitIds(storage.entries[key]).forEach(id => history.removedIds.add(id))
-  history.storedAlertIds = new Set()
+  history.storedAlertRefs = new Set()
   storage.entries[key] = CORRUPTIONS[corruptionName](storage.entries[key])
   history.corruptEntries[key] = storage.entries[key]
 }

@@ -40,6 +40,15 @@ describe('the runtime under random use and faults', () => {
       expect(ids).toEqual([...new Set(ids)])
     }))
 
+  it('auto-logs no square twice in a UTC day while it can read the whole log', () =>
+    assertInvariant(({ history, visits }) => {
+      const squareDays = visits
+        .filter(({ id, source }) => source === 'auto' && !history.partialLogIds.has(id))
+        .map(({ ref, at }) => `${ref} ${at.slice(0, 10)}`)
+
+      expect(squareDays).toEqual([...new Set(squareDays)])
+    }))
+
   it('stores every visit and edit held in memory once storage works again', () =>
     assertInvariant(({ visits, visitsBeforeRestart }) => {
       expect(visits).toEqual(expect.arrayContaining(visitsBeforeRestart))
@@ -74,6 +83,6 @@ describe('the runtime under random use and faults', () => {
 
   it('alerts no square twice while it can read the record of the first alert', () =>
     assertInvariant(({ history }) => {
-      expect(history.repeatedAlertIds).toEqual([])
+      expect(history.repeatedAlertRefs).toEqual([])
     }))
 })

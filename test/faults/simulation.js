@@ -23,15 +23,17 @@ export function listVisitIds(storedText) {
 function createHistory() {
   return {
     seenVisitsById: new Map(),
+    /** Visits first seen in a process that could not read the whole log. */
+    partialLogIds: new Set(),
     writtenIds: new Set(),
     /** Visits that the user deleted or cleared, or whose stored text was corrupted. */
     removedIds: new Set(),
     importedIdGroups: [],
     corruptEntries: {},
     /** Alerts that reached storage, and alerts that the running process can know of. */
-    storedAlertIds: new Set(),
-    knownAlertIds: new Set(),
-    repeatedAlertIds: []
+    storedAlertRefs: new Set(),
+    knownAlertRefs: new Set(),
+    repeatedAlertRefs: []
   }
 }
 
@@ -54,13 +56,16 @@ function createProcessStorage(simulation) {
     getItem: storage.getItem,
     removeMany: keys => performWrite(() => storage.removeMany(keys)),
     setMany(entries) {
-      const { storedAlertIds } = history
-      const alertIds = [...history.knownAlertIds]
+      const { storedAlertRefs } = history
       const sentEntries = { ...entries }
+      const sentText = Object.values(entries).join()
+      const alertRefs = [...history.knownAlertRefs].filter(ref =>
+        sentText.includes(`"${ref}":true`)
+      )
       return performWrite(async () => {
         await storage.setMany(sentEntries)
-        listVisitIds(Object.values(sentEntries).join()).forEach(id => history.writtenIds.add(id))
-        alertIds.forEach(id => storedAlertIds.add(id))
+        listVisitIds(sentText).forEach(id => history.writtenIds.add(id))
+        alertRefs.forEach(ref => storedAlertRefs.add(ref))
       })
     }
   }
@@ -77,12 +82,13 @@ export async function restartProcess(simulation) {
 
   const canReadAllKeys =
     !storage.shouldFailReads && !storage.shouldFailListing && storage.unreadableKeys.size === 0
-  history.knownAlertIds = new Set(canReadAllKeys ? history.storedAlertIds : [])
+  history.knownAlertRefs = new Set(canReadAllKeys ? history.storedAlertRefs : [])
   const notifier = {
     async showAlert({ id }) {
-      if (!id.startsWith('new-square-')) return
-      if (history.knownAlertIds.has(id)) history.repeatedAlertIds.push(id)
-      history.knownAlertIds.add(id)
+      const ref = /^new-square-(\w+)$/.exec(id)?.[1]
+      if (!ref) return
+      if (history.knownAlertRefs.has(ref)) history.repeatedAlertRefs.push(ref)
+      history.knownAlertRefs.add(ref)
     }
   }
 
@@ -91,7 +97,9 @@ export async function restartProcess(simulation) {
   )
   runtime.store.subscribe(() => {
     for (const visit of selectVisits(runtime.store.getState())) {
+      if (history.seenVisitsById.has(visit.id)) continue
       history.seenVisitsById.set(visit.id, visit)
+      if (!canReadAllKeys) history.partialLogIds.add(visit.id)
     }
   })
   simulation.runtime = runtime

@@ -8,6 +8,7 @@ import { simplifyGeometry } from './rings'
 
 const WAB_ISO_CODES = ['GB', 'IM', 'JE', 'GG']
 const MIN_MAINLAND_AREA_M2 = 5e8
+const MIN_ROCK_RADIUS_M = 120
 
 const DETAIL_LEVELS = [
   { filename: 'mapLocal.json', unitM: 25, toleranceM: 45, minAreaM2: 5e3, tileSizeM: 32e3 },
@@ -15,7 +16,8 @@ const DETAIL_LEVELS = [
   { filename: 'mapOverview.json', unitM: 250, toleranceM: 800, minAreaM2: 2e6, tileSizeM: 700e3 }
 ]
 
-// A rock can be all that makes its square valid, as Rockall is, so these are never too small to draw.
+// Returns the largest polygon of each square. A rock can be all that makes its square valid, as
+// Rockall is, so these are drawn however small they are.
 function findIsolatedIslands(polygons) {
   const largestByRef = new Map()
   const smallestFirst = polygons
@@ -29,10 +31,18 @@ function findIsolatedIslands(polygons) {
   return new Set(largestByRef.values())
 }
 
+function enlargeRock(polygon) {
+  const isVisible = polygon.getArea() >= Math.PI * MIN_ROCK_RADIUS_M ** 2
+  return isVisible ? polygon : polygon.getCentroid().buffer(MIN_ROCK_RADIUS_M)
+}
+
 function encodeLand(polygons, level) {
   const isolatedIslands = findIsolatedIslands(polygons)
-  const isDrawn = polygon => polygon.getArea() >= level.minAreaM2 || isolatedIslands.has(polygon)
-  return encodePolygons(polygons.filter(isDrawn), level)
+  const drawnPolygons = polygons.flatMap(polygon => {
+    if (isolatedIslands.has(polygon)) return [enlargeRock(polygon)]
+    return polygon.getArea() >= level.minAreaM2 ? [polygon] : []
+  })
+  return encodePolygons(drawnPolygons, level)
 }
 
 // The source splits the continent by country, and an unmerged border would be drawn as coast.

@@ -91,9 +91,8 @@ export function createOverviewCamera(size) {
   return createCamera(OVERVIEW, getMaxMetresPerDp(size), size)
 }
 
-/** A rotation keeps the centre. A change of height alone, for the square card, moves nothing. */
+/** Returns the camera that has the same centre at the new `size`. */
 export function resizeCamera(camera, previousSize, size) {
-  if (size.width === previousSize.width) return camera
   const centre = getCameraCentre(camera, previousSize)
   return clampCamera(createCamera(centre, camera.metresPerDp, size), size)
 }

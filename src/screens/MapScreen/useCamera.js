@@ -46,9 +46,12 @@ export function useCamera(size) {
 
   const previousSizeRef = useRef(size)
   useEffect(() => {
-    if (previousSizeRef.current === size) return
-    const camera = resizeCamera(targetCamera.get(), previousSizeRef.current, size)
+    const previousSize = previousSizeRef.current
     previousSizeRef.current = size
+    // The square card changes only the height, which must not move the map under the finger.
+    if (size.width === previousSize.width) return
+
+    const camera = resizeCamera(targetCamera.get(), previousSize, size)
     setCamera(camera)
     setSettledCamera(camera)
   }, [size, setCamera, targetCamera])

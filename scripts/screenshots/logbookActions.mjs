@@ -9,7 +9,13 @@ const LONG_NOTE =
 const EXTRA_VISITS = [
   { ref: 'ST59', country: 'England', ageMin: 6000, source: 'auto' },
   { ref: 'ST59', country: 'Wales', ageMin: 50, source: 'auto' },
-  { ref: 'ST59', country: 'Wales', ageMin: 25, type: 'activated', notes: '40 m net from the racecourse lay-by, 23 contacts' },
+  {
+    ref: 'ST59',
+    country: 'Wales',
+    ageMin: 25,
+    type: 'activated',
+    notes: '40 m net from the racecourse lay-by, 23 contacts'
+  },
   { ref: 'ST49', country: 'Wales', ageMin: 6, type: 'activated' },
   { ref: 'ST58', country: 'England', ageMin: 6020 },
   { ref: 'ST68', country: 'England', ageMin: 6040 },
@@ -19,7 +25,14 @@ const EXTRA_VISITS = [
 ]
 
 function saveVisits(visits) {
-  const defaults = { type: 'visited', source: 'manual', lat: null, lon: null, accuracyM: null, notes: '' }
+  const defaults = {
+    type: 'visited',
+    source: 'manual',
+    lat: null,
+    lon: null,
+    accuracyM: null,
+    notes: ''
+  }
   visits.forEach(({ ageMin, ...fields }, index) => {
     const at = new Date(Date.now() - ageMin * 60000).toISOString()
     const payload = { ...defaults, ...fields, id: `extra-${index}`, at }
@@ -38,5 +51,8 @@ export async function openLogbook(page, query) {
 export async function openSquareDetail(page, ref) {
   await openLogbook(page, ref)
   await page.getByText(/^(square|No matching squares)$/).waitFor()
-  await page.getByRole('button').filter({ hasText: new RegExp(`^(Open )?${ref}`) }).click()
+  await page
+    .getByRole('button')
+    .filter({ hasText: new RegExp(`^(Open )?${ref}`) })
+    .click()
 }

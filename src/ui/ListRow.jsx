@@ -7,7 +7,8 @@ import { SecondaryText } from './SecondaryText'
 
 /**
  * A flat row with a divider. It starts with `icon` or any `leading` element, and is a button when
- * it has `onPress`. Further props (`role`, `aria-*`) go to the root view.
+ * it has `onPress`. `children` follow `description`. Further props (`role`, `aria-*`) go to the
+ * root view.
  */
 export function ListRow({
   icon,
@@ -18,7 +19,9 @@ export function ListRow({
   hasChevron = false,
   isDanger = false,
   isDisabled = false,
+  maxFontScale,
   onPress,
+  children,
   ...rootProps
 }) {
   const styles = useStyles(createStyles)
@@ -27,10 +30,17 @@ export function ListRow({
     <View style={[styles.content, isDisabled && styles.disabled]}>
       {icon ? <Icon name={icon} color={isDanger ? colors.error : undefined} /> : leading}
       <View style={styles.texts}>
-        <Text variant="titleMedium" style={isDanger && styles.danger}>
+        <Text
+          variant="titleMedium"
+          maxFontSizeMultiplier={maxFontScale}
+          style={isDanger && styles.danger}
+        >
           {title}
         </Text>
-        {description ? <SecondaryText>{description}</SecondaryText> : null}
+        {description ? (
+          <SecondaryText maxFontSizeMultiplier={maxFontScale}>{description}</SecondaryText>
+        ) : null}
+        {children}
       </View>
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}

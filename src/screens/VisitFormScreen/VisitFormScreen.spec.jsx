@@ -37,18 +37,16 @@ function enterNotes(notes) {
 async function openCalendar() {
   await pressButton(/^Date/)
   // The calendar renders no days until it has been measured.
-  const measuredView = screen
+  const [measuredView] = screen
     .UNSAFE_getByProps({ mode: 'single' })
-    .find(node => node.props.onLayout)
+    .findAll(node => node.props.onLayout)
   fireEvent(measuredView, 'layout', { nativeEvent: { layout: { width: 336, height: 432 } } })
 }
 
-async function enterTime(hours, minutes) {
+async function enterTime(text) {
   await pressButton(/^Time/)
   await pressButton('Type the time')
-  const [hoursInput, minutesInput] = screen.getAllByPlaceholderText('00')
-  fireEvent.changeText(hoursInput, hours)
-  fireEvent.changeText(minutesInput, minutes)
+  fireEvent.changeText(screen.getByLabelText('24-hour time'), text)
   await pressButton('OK')
 }
 
@@ -144,7 +142,7 @@ describe('the date and time', () => {
     const { getVisits, user } = await renderEditForm()
     await openCalendar()
     await user.press(screen.getByTestId('react-native-paper-dates-day-2027-0-2'))
-    await enterTime('23', '05')
+    await enterTime('2305')
 
     await pressButton('Save')
 
@@ -159,10 +157,18 @@ describe('the date and time', () => {
     expect(screen.getByTestId('react-native-paper-dates-day-2027-0-7')).toBeDisabled()
   })
 
+  it('reject a typed time that does not exist', async () => {
+    await renderEditForm()
+
+    await enterTime('2460')
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Enter a time from 0000 to 2359/)
+  })
+
   it('show an error when they are in the future', async () => {
     await renderEditForm()
 
-    await enterTime('14', '33')
+    await enterTime('1433')
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       /That’s in the future. It is now 14:32 UTC on 6 Jan 2027./
@@ -172,14 +178,14 @@ describe('the date and time', () => {
   it('disable Save when they are in the future', async () => {
     await renderEditForm()
 
-    await enterTime('14', '33')
+    await enterTime('1433')
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
   })
 
   it('enable Save once the clock has reached them', async () => {
     const { clock } = await renderEditForm()
-    await enterTime('14', '33')
+    await enterTime('1433')
 
     await clock.advanceTime(60_000)
 

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process'
 
-import { formatPickerTime, parsePickerTime } from './pickerValues'
+import { formatPickerTime, parsePickerTime, parseTypedTime } from './pickerValues'
 
 // A leap day, a year end, the UK's two clock changes, and a day with no midnight in Santiago.
 const DAYS = ['2024-02-29', '2026-12-31', '2026-03-29', '2026-10-25', '2024-09-08']
@@ -48,4 +48,17 @@ it.each([
   [{ hours: 0.5, minutes: 0.5 }, '00:00']
 ])('formats the picker time %j as %s', (pickerTime, expectedTime) => {
   expect(formatPickerTime(pickerTime)).toBe(expectedTime)
+})
+
+it.each([
+  ['2359', '23:59'],
+  ['0000', '00:00'],
+  ['905', '09:05'],
+  [' 9:05 ', '09:05']
+])('parses the typed time %j as %s', (text, expectedTime) => {
+  expect(parseTypedTime(text)).toBe(expectedTime)
+})
+
+it.each(['', '14', '2400', '1460', '-105', '14051'])('rejects the typed time %j', text => {
+  expect(parseTypedTime(text)).toBeNull()
 })

@@ -22,7 +22,10 @@ export function SquareSummary({ square, visits }) {
 
   function renderBadge(country) {
     const logState = getLogState(filterVisitsByCountry(visits, square, country))
-    const label = t(`squareDetail.countryState.${logState}`, { country })
+    const label =
+      countries.length > 1
+        ? t(`squareDetail.countryState.${logState}`, { country })
+        : t(`common.visitType.${logState}`)
     return <Badge key={country} {...BADGE_APPEARANCES[logState]} label={label} />
   }
 
@@ -31,7 +34,7 @@ export function SquareSummary({ square, visits }) {
       <SquareHeading
         square={square}
         title={formatSquareTitle(square)}
-        caption={joinDetails(formatPhonetic(ref), squareLabel)}
+        caption={joinDetails(formatPhonetic(ref), square.status === 'valid' && squareLabel)}
       />
       {visits.length > 0 && <View style={styles.badges}>{countries.map(renderBadge)}</View>}
     </>
@@ -43,7 +46,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACE,
-    paddingHorizontal: SPACE * 2,
-    paddingBottom: SPACE
+    paddingHorizontal: SPACE * 2
   }
 })

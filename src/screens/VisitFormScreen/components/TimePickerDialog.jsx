@@ -1,65 +1,66 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { TimePicker } from 'react-native-paper-dates'
 
-import { Button, IconButton, useIsLandscape } from '../../../ui'
-import { formatPickerTime, parsePickerTime } from '../pickerValues'
+import { FONT_FAMILIES, SPACE } from '../../../styles'
+import { Button, Dialog, IconButton, TextField, useIsLandscape } from '../../../ui'
+import { formatPickerTime, parsePickerTime, parseTypedTime } from '../pickerValues'
 import { PICKER_LOCALE, PickerDialog } from './PickerDialog'
 
-// The library's three fixed layouts, with a margin.
-const KEYBOARD_SIZE = { width: 288, height: 104 }
+// The library's two fixed layouts, with a margin.
 const PORTRAIT_CLOCK_SIZE = { width: 288, height: 396 }
 const LANDSCAPE_CLOCK_SIZE = { width: 568, height: 288 }
 
 /** `time` and the value for `onConfirm` are UTC times, such as '14:05'. */
 export function TimePickerDialog({ time, onConfirm, onDismiss }) {
-  const { t } = useTranslation()
-  const clockSize = useIsLandscape() ? LANDSCAPE_CLOCK_SIZE : PORTRAIT_CLOCK_SIZE
-  const [pickerTime, setPickerTime] = useState(() => parsePickerTime(time))
-  const [focusedUnit, setFocusedUnit] = useState('hours')
+  const [initialTime, setInitialTime] = useState(time)
   const [isTyping, setIsTyping] = useState(false)
 
-  function updateTime({ hours, minutes, focused }) {
-    setPickerTime({ hours, minutes })
-    if (focused) setFocusedUnit(focused)
-  }
-
-  function toggleInputType() {
-    Keyboard.dismiss()
+  function switchInput(enteredTime) {
+    setInitialTime(enteredTime ?? initialTime)
     setIsTyping(!isTyping)
   }
 
+  const TimeDialog = isTyping ? TypedTimeDialog : ClockDialog
+  return (
+    <TimeDialog
+      initialTime={initialTime}
+      onSwitchInput={switchInput}
+      onConfirm={onConfirm}
+      onDismiss={onDismiss}
+    />
+  )
+}
+
+function ClockDialog({ initialTime, onSwitchInput, onConfirm, onDismiss }) {
+  const { t } = useTranslation()
+  const size = useIsLandscape() ? LANDSCAPE_CLOCK_SIZE : PORTRAIT_CLOCK_SIZE
+  const [time, setTime] = useState(initialTime)
+  const [focusedUnit, setFocusedUnit] = useState('hours')
+
+  function updateTime({ focused, ...pickerTime }) {
+    setTime(formatPickerTime(pickerTime))
+    if (focused) setFocusedUnit(focused)
+  }
+
   const actions = (
-    <>
-      <View style={styles.fill}>
-        <IconButton
-          icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
-          label={t(isTyping ? 'visitForm.showClock' : 'visitForm.typeTime')}
-          onPress={toggleInputType}
-        />
-      </View>
-      <Button variant="text" label={t('common.cancel')} onPress={onDismiss} />
-      <Button
-        variant="text"
-        label={t('visitForm.confirm')}
-        onPress={() => onConfirm(formatPickerTime(pickerTime))}
+    <TimeActions onConfirm={() => onConfirm(time)} onDismiss={onDismiss}>
+      <IconButton
+        icon="keyboard-outline"
+        label={t('visitForm.typeTime')}
+        onPress={() => onSwitchInput(time)}
       />
-    </>
+    </TimeActions>
   )
   return (
-    <PickerDialog
-      title={t('visitForm.time')}
-      size={isTyping ? KEYBOARD_SIZE : clockSize}
-      actions={actions}
-      onDismiss={onDismiss}
-    >
+    <PickerDialog title={t('visitForm.time')} size={size} actions={actions} onDismiss={onDismiss}>
       <View style={styles.fill}>
         <TimePicker
-          {...pickerTime}
+          {...parsePickerTime(time)}
           locale={PICKER_LOCALE}
           use24HourClock
-          inputType={isTyping ? 'keyboard' : 'picker'}
+          inputType="picker"
           focused={focusedUnit}
           onFocusInput={setFocusedUnit}
           onChange={updateTime}
@@ -69,4 +70,59 @@ export function TimePickerDialog({ time, onConfirm, onDismiss }) {
   )
 }
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1, justifyContent: 'center' } })
+// The library's own text inputs have no accessible names, and have to be cleared digit by digit.
+function TypedTimeDialog({ initialTime, onSwitchInput, onConfirm, onDismiss }) {
+  const { t } = useTranslation()
+  const [text, setText] = useState(initialTime.replace(':', ''))
+  const [isSubmitted, setIsSubmitted] = useState(false)
+  const time = parseTypedTime(text)
+
+  function submitText() {
+    setIsSubmitted(true)
+    if (time) onConfirm(time)
+  }
+
+  const actions = (
+    <TimeActions onConfirm={submitText} onDismiss={onDismiss}>
+      <IconButton
+        icon="clock-outline"
+        label={t('visitForm.showClock')}
+        onPress={() => onSwitchInput(time)}
+      />
+    </TimeActions>
+  )
+  return (
+    <Dialog title={t('visitForm.time')} actions={actions} onDismiss={onDismiss}>
+      <View style={styles.field}>
+        <TextField
+          label={t('visitForm.typedTime')}
+          autoFocus
+          selectTextOnFocus
+          inputMode="numeric"
+          value={text}
+          errorMessage={isSubmitted && !time && t('visitForm.typedTimeInvalid')}
+          onChangeText={setText}
+          onSubmitEditing={submitText}
+          inputStyle={styles.input}
+        />
+      </View>
+    </Dialog>
+  )
+}
+
+function TimeActions({ onConfirm, onDismiss, children }) {
+  const { t } = useTranslation()
+  return (
+    <>
+      <View style={styles.fill}>{children}</View>
+      <Button variant="text" label={t('common.cancel')} onPress={onDismiss} />
+      <Button variant="text" label={t('visitForm.confirm')} onPress={onConfirm} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, justifyContent: 'center' },
+  field: { paddingHorizontal: SPACE * 3 },
+  input: { fontFamily: FONT_FAMILIES.mono, fontSize: 28, lineHeight: 36 }
+})

@@ -1,9 +1,10 @@
-import { openTab, pressButton } from '../pageActions.mjs'
+import { openExport, openImport, previewFile } from '../csvActions.mjs'
+import { pressButton } from '../pageActions.mjs'
 
-const CLEAN_TEXT = `ref,date_utc
-NX06,2019-05-04T09:12:00Z
-NY36,2023-08-19T13:41:00Z
-J37,2026-11-14T16:20:00Z`
+const CLEAN_TEXT = `ref,region,date_utc,type
+NX06,Dumfries and Galloway,2019-05-04T09:12:00Z,visited
+NY36,Cumbria,2023-08-19T13:41:00Z,worked_from
+J37,County Antrim,2024-11-14T16:20:00Z,activated`
 
 const SPREADSHEET_TEXT = `Squares worked mobile
 
@@ -11,44 +12,20 @@ Square,Date,Time,Type,Band
 sk 12,04/05/2019,09:12,Activated,40m
 TA99,05/05/2019,11:30,Visited,2m
 SH65,19/08/2023,13:41,Worked from,80m
-O13,12/11/2026,08:05,Visited,2m
-NY36,31/11/2026,10:00,Visited,2m
-J37,14/11/2026,16:20,Activated,40m`
+O13,12/11/2024,08:05,Visited,2m
+NY36,31/11/2024,10:00,Visited,2m
+J37,14/11/2024,16:20,Activated,40m`
 
 const REJECTED_TEXT = `Square,Date,Notes
-IO80uq,6 Jan 2027,
-NW42,6 Jan 2027,
+IO80uq,6 Jan 2020,
+NW42,6 Jan 2020,
 SK12,46393,
-SK13,6 Jan 2027,Wet, windy
-SK14,6 Jan 2027,"Unclosed
-${'TA99,6 Jan 2027,\n'.repeat(2000)}`
-
-async function openExport(page, query) {
-  await openTab(page, 'Logbook')
-  if (query) await page.getByLabel('Search square or region').fill(query)
-  await pressButton(page, 'Export')
-}
+SK13,6 Jan 2020,Wet, windy
+SK14,6 Jan 2020,"Unclosed
+${'TA99,6 Jan 2020,\n'.repeat(2000)}`
 
 function pressExport(page) {
   return pressButton(page, /^Export \d/)
-}
-
-async function openImport(page) {
-  await openExport(page)
-  await pressButton(page, /^Import CSV From/)
-}
-
-async function chooseFile(page, text) {
-  const fileChooser = page.waitForEvent('filechooser')
-  await pressButton(page, 'Choose a file')
-  await (
-    await fileChooser
-  ).setFiles({ name: 'wab-squares.csv', mimeType: 'text/csv', buffer: Buffer.from(text) })
-}
-
-async function previewFile(page, text) {
-  await openImport(page)
-  await chooseFile(page, text)
 }
 
 /** Makes a service's method reject if `shouldReject`, and otherwise never settle. */
@@ -107,6 +84,7 @@ export const STATES = [
     async prepare(page) {
       await openExport(page)
       await pressExport(page)
+      await page.getByText('visits exported').waitFor()
     }
   },
   { name: 'import-choose', scenario: 'empty', hasAllLayouts: true, prepare: openImport },
@@ -129,7 +107,7 @@ export const STATES = [
   {
     name: 'import-refused',
     scenario: 'empty',
-    prepare: page => previewFile(page, 'Square,Date\nSK12,11/14/2026')
+    prepare: page => previewFile(page, 'Square,Date\nSK12,11/14/2024')
   },
   {
     name: 'import-preview',

@@ -19,7 +19,8 @@ export async function runStepsInChunks(steps, { clock, onProgress, isCancelled }
     const step = runChunk(steps, clock)
     if (step.done) return step.value
 
-    onProgress?.(step.value)
+    // Whole percentages, so that a caller renders at most 100 times.
+    onProgress?.(Math.floor(step.value * 100) / 100)
     await new Promise(resolve => clock.startTimer(resolve, 0))
   }
   return null

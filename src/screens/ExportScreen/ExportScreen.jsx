@@ -10,6 +10,7 @@ import { Screen, ScreenScrollView, StackHeader } from '../components'
 import { useCurrentTimeMs } from '../hooks'
 import { BackupStatus } from './components/BackupStatus'
 import { ExportBanners } from './components/ExportBanners'
+import { FileCard } from './components/FileCard'
 import { ScopeOptions } from './components/ScopeOptions'
 import { useExport } from './useExport'
 
@@ -60,11 +61,7 @@ export function ExportScreen({ navigation, route }) {
               isSearchSelected={isSearchSelected}
               onChange={setIsSearchSelected}
             />
-            <ListRow
-              icon="file-delimited-outline"
-              title={getExportFilename(filter, nowMs)}
-              description={t('csvExport.fileContents')}
-            />
+            <FileCard filename={getExportFilename(filter, nowMs)} />
           </>
         )}
         <SectionHeading>{t('csvExport.restore.heading')}</SectionHeading>

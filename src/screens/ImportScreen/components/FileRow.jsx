@@ -9,7 +9,7 @@ export function FileRow({ file, preview }) {
   const count = preview && preview.visits.length + preview.duplicateCount + preview.errors.length
   return (
     <ListRow
-      icon="file-delimited-outline"
+      icon="file-table-outline"
       title={file.name || t('csvImport.file.unnamed')}
       description={preview && t('csvImport.file.rows', { count, total: formatCount(count) })}
     />

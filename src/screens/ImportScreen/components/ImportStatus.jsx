@@ -7,13 +7,15 @@ import { EmptyState, ProgressBar } from '../../../ui'
 import { ScreenScrollView } from '../../components'
 import { FileRow } from './FileRow'
 
-const ICON_BY_STAGE = {
-  reading: 'file-search-outline',
-  readFailed: 'file-alert-outline',
-  saving: 'database-import-outline',
-  saveFailed: 'database-alert-outline',
-  done: 'check-circle-outline'
+const APPEARANCE_BY_STAGE = {
+  reading: { icon: 'file-search-outline' },
+  readFailed: { icon: 'file-alert-outline', tone: 'error' },
+  saving: { icon: 'database-import-outline' },
+  saveFailed: { icon: 'database-alert-outline', tone: 'error' },
+  done: { icon: 'check-circle-outline', tone: 'valid' }
 }
+// An empty bar looks stalled.
+const MIN_BAR_FRACTION = 0.04
 
 /** The stages that show progress or an outcome. */
 export function ImportStatus({ stage, file, preview, progress, message }) {
@@ -31,8 +33,8 @@ export function ImportStatus({ stage, file, preview, progress, message }) {
   return (
     <ScreenScrollView>
       <FileRow file={file} preview={preview} />
-      <EmptyState icon={ICON_BY_STAGE[stage]} title={title} body={body}>
-        {isRunning && <ProgressBar label={title} fraction={progress} />}
+      <EmptyState {...APPEARANCE_BY_STAGE[stage]} title={title} body={body}>
+        {isRunning && <ProgressBar label={title} fraction={Math.max(progress, MIN_BAR_FRACTION)} />}
       </EmptyState>
     </ScreenScrollView>
   )

@@ -41,6 +41,7 @@ async function captureLayout({ browser, baseURL, state, layout }) {
     await page.emulateMedia({ colorScheme })
     await waitForAnimations(page)
     await page.screenshot({
+      animations: 'disabled',
       path: join(OUTPUT_DIRECTORY, `${state.name}.${layout.name}.${colorScheme}.png`)
     })
   }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { getSquareCentre } from '../../../geo'
+import { getDestination, getSquareCentre } from '../../../geo'
 import { SPACE } from '../../../styles'
 import { AppIcon, GridMap } from '../../../ui'
 
@@ -15,6 +15,8 @@ const JOURNEY = [
   { ref: 'SW53', type: 'visited', stepName: 'notifications' },
   { ref: 'SW43', type: 'visited', stepName: 'watch' }
 ]
+// From the centre of a square, to keep the marker clear of the town names.
+const MARKER_OFFSET = { distanceM: 2300, bearingDeg: 50 }
 const DRIVING_WEST = { accuracyM: 5, headingDeg: 265, speedMps: 20 }
 
 export function StepIllustration({ stepName, hasAppIcon }) {
@@ -28,7 +30,7 @@ export function StepIllustration({ stepName, hasAppIcon }) {
       <GridMap
         centreRef={ref}
         highlightedRef={ref}
-        fix={{ ...getSquareCentre(ref), ...DRIVING_WEST }}
+        fix={{ ...getDestination(getSquareCentre(ref), MARKER_OFFSET), ...DRIVING_WEST }}
         visitsByRef={visitsByRef}
         style={styles.map}
       />

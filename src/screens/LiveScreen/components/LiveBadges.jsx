@@ -7,11 +7,11 @@ import { selectIsNewSquare } from '../../../tracking'
 import { Badge, StatusBadge } from '../../../ui'
 import { useFocusedSelector } from '../../hooks'
 
-export function LiveBadges({ reading: { status, square, isLowAccuracy, canLog } }) {
+export function LiveBadges({ reading: { status, square, isLowAccuracy, isStale, canLog } }) {
   const { t } = useTranslation()
   return (
     <View style={styles.root}>
-      <StatusBadge status={status} />
+      {!(isStale && isLowAccuracy) && <StatusBadge status={status} />}
       {isLowAccuracy && <Badge icon="alert" tone="notice" label={t('live.lowAccuracy')} />}
       {canLog && square.isOffshore && <Badge icon="ferry" tone="sea" label={t('live.offshore')} />}
       {canLog && !square.isOffshore && !isLowAccuracy && <VisitBadge squareRef={square.ref} />}

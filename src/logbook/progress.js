@@ -1,6 +1,6 @@
 // A group is a set of valid squares of one `kind`: a 'country', a 'largeSquare' or a 'region'.
 import { COUNTRIES, getRegion, listValidSquares } from '../geo'
-import { isActivated } from './squareVisits'
+import { filterVisitsByCountry, isActivated } from './squareVisits'
 
 // Each function lists the groups that a square is in. A group counts only the visits made in its
 // `country`, or all of them when that is null.
@@ -31,11 +31,6 @@ function createGroups(kind) {
   return Array.from(groupByName.values()).sort(compareGroups)
 }
 
-function filterVisitsByCountry(visits, square, country) {
-  if (country === null || square.countries.length === 1) return visits
-  return visits.filter(visit => (visit.country ?? square.country) === country)
-}
-
 /** Returns 'needed', 'visited' or 'activated' for a square with these `visits`. */
 export function getLogState(visits) {
   if (visits.length === 0) return 'needed'
@@ -51,8 +46,9 @@ export function listGroupProgress(visitsByRef, kind) {
   return groupsByKind[kind].map(({ name, country, squares }) => {
     const refsByState = { needed: [], visited: [], activated: [] }
     for (const square of squares) {
-      const visits = filterVisitsByCountry(visitsByRef[square.ref] ?? [], square, country)
-      refsByState[getLogState(visits)].push(square.ref)
+      const visits = visitsByRef[square.ref] ?? []
+      const countedVisits = country ? filterVisitsByCountry(visits, square, country) : visits
+      refsByState[getLogState(countedVisits)].push(square.ref)
     }
     return {
       kind,

@@ -1,8 +1,9 @@
 // Maidenhead locators. One of six characters is about 5 km across, so it can overlap four squares.
 // One of four characters covers over a hundred, and so is not accepted.
 import { unprojectFromGrid } from '../grids'
+import { parseReference } from '../parseReference'
 import { resolvePosition } from '../resolvePosition'
-import { SQUARE_SIZE_M } from '../squareRef'
+import { SQUARE_SIZE_M, formatSquareRef } from '../squareRef'
 
 // Only the fields around the British Isles: most others can be mistaken for a postcode.
 const LOCATOR_PATTERN = /^([IJ][NOP]\d\d) ?([A-X]{2}(?:\d\d(?:[A-X]{2})?)?)$/
@@ -61,8 +62,17 @@ function listPositionsAtNearestCorner({ system, easting, northing }) {
   )
 }
 
-/** Returns a result of resolvePosition for each square that `locator` overlaps, its centre's first. */
-export function resolveLocator({ centre, widthDeg, heightDeg }) {
+// A position in the Republic of Ireland has no ref, but can be in a square that spans the border.
+function findSquareAt(position) {
+  const resolved = resolvePosition(position)
+  if (resolved.status !== 'roi') return resolved.ref ? resolved : null
+
+  const square = parseReference(formatSquareRef(resolved.system, resolved))
+  return square?.status === 'valid' ? square : null
+}
+
+/** Lists `{ ref, status, region, country }` for each square that a locator overlaps, centre first. */
+export function listLocatorSquares({ centre, widthDeg, heightDeg }) {
   const isInLocator = ({ lat, lon }) =>
     Math.abs(lat - centre.lat) < heightDeg / 2 && Math.abs(lon - centre.lon) < widthDeg / 2
   const resolvedCentre = resolvePosition(centre)
@@ -73,7 +83,8 @@ export function resolveLocator({ centre, widthDeg, heightDeg }) {
   // Grid north is not true north, so a square can overlap the locator without holding its corner.
   const squareCorners = resolvedCentre.system ? listPositionsAtNearestCorner(resolvedCentre) : []
 
-  return [resolvedCentre]
-    .concat([...locatorCorners, ...squareCorners.filter(isInLocator)].map(resolvePosition))
-    .filter(({ ref }, index, all) => ref && all.findIndex(other => other.ref === ref) === index)
+  return [centre, ...locatorCorners, ...squareCorners.filter(isInLocator)]
+    .map(findSquareAt)
+    .filter(Boolean)
+    .filter(({ ref }, index, squares) => squares.findIndex(other => other.ref === ref) === index)
 }

@@ -4,7 +4,7 @@ import { resolvePosition } from '../resolvePosition'
 import { listValidRefs } from '../squareTable'
 import { formatCoordinates, isCoordinatesPrefix, parseCoordinates } from './coordinates'
 import { isGridReferencePrefix, parseGridReference } from './gridReference'
-import { isLocatorPrefix, parseLocator, resolveLocator } from './locator'
+import { isLocatorPrefix, parseLocator, listLocatorSquares } from './locator'
 import { searchSettlements } from './settlementSearch'
 
 function createMatch(kind, { ref, status, region, country }, name, position = null) {
@@ -43,7 +43,8 @@ function matchCoordinates(query) {
 function matchLocator(query) {
   const locator = parseLocator(query)
   return (
-    locator && resolveLocator(locator).map(square => createMatch('locator', square, locator.name))
+    locator &&
+    listLocatorSquares(locator).map(square => createMatch('locator', square, locator.name))
   )
 }
 

@@ -123,6 +123,10 @@ describe('searchSquares with a locator', () => {
     expect(searchRefs('io80uq')).toEqual(['SY78', 'SY88'])
   })
 
+  it('lists a border square whose corner of the locator is in the Republic of Ireland', () => {
+    expect(searchRefs('IO64dr')).toContain('H18')
+  })
+
   it('narrows to one square with more characters', () => {
     expect(searchSquares('IO80UQ25')).toMatchObject([
       { ref: 'SY78', kind: 'locator', name: 'IO80uq25', position: null }

@@ -48,51 +48,45 @@ function createWordSource(word) {
   return SYNONYMS.has(word) ? `(?:${letters}|${SYNONYMS.get(word)}(?= ))` : letters
 }
 
-// Returns predicates on a row's index, which look for a word that starts with `wordSource`.
-function createWordMatcher(wordSource) {
-  const { nameKeys, regionKeys } = getSearchKeys()
-  const { regionIndexes } = getSettlementTable()
-  const pattern = new RegExp(` ${wordSource}`)
-  const isInRegion = regionKeys.map(key => pattern.test(key))
-  return {
-    isInName: index => pattern.test(nameKeys[index]),
-    isInNameOrRegion: index => isInRegion[regionIndexes[index]] || pattern.test(nameKeys[index])
-  }
-}
-
-// Returns predicates on a row's index, from the closest kind of match to the loosest.
-function createRankedMatchers(wordSources) {
-  const { nameKeys } = getSearchKeys()
+// Lists the indexes of the rows whose names match, from the closest kind of match to the loosest.
+function findByName(wordSources, wordPatterns) {
+  const { rowIndexes, nameKeys } = getSearchKeys()
   const phrase = wordSources.join(' ?')
   const wholeName = new RegExp(`^ ${phrase} $`)
   const nameStartOrWholeWords = new RegExp(`^ ${phrase}| ${phrase} `)
-  const wordMatchers = Array.from(new Set(wordSources), createWordMatcher)
-  return [
-    index => wholeName.test(nameKeys[index]),
-    index => nameStartOrWholeWords.test(nameKeys[index]),
-    index => wordMatchers.every(word => word.isInName(index)),
-    index => wordMatchers.every(word => word.isInNameOrRegion(index))
-  ]
+
+  // Every kind of match needs the first word, which rules out most rows in one pass.
+  const candidateIndexes = rowIndexes.filter(index => wordPatterns[0].test(nameKeys[index]))
+  const rankedIndexes = [[wholeName], [nameStartOrWholeWords], wordPatterns].flatMap(patterns =>
+    candidateIndexes.filter(index => patterns.every(pattern => pattern.test(nameKeys[index])))
+  )
+  return Array.from(new Set(rankedIndexes))
+}
+
+// Lists the indexes of the rows whose names have each word that their regions lack.
+function findByNameAndRegion(wordPatterns) {
+  const { rowIndexes, nameKeys, regionKeys } = getSearchKeys()
+  const { regionIndexes } = getSettlementTable()
+  const namePatternsByRegion = regionKeys.map(key =>
+    wordPatterns.filter(pattern => !pattern.test(key))
+  )
+  return rowIndexes.filter(index =>
+    namePatternsByRegion[regionIndexes[index]].every(pattern => pattern.test(nameKeys[index]))
+  )
 }
 
 /**
  * Lists the settlements that `query` names, ignoring case, accents and punctuation: the closest
- * matches first, and then the most prominent. It may add a region, as in 'Newport, Shropshire'.
+ * matches first, and then the most prominent. A query that is no name may be, or include, a region
+ * or a country: 'Shetland' or 'Newport, Shropshire'.
  */
 export function searchSettlements(query) {
   const words = query.length <= MAX_QUERY_LENGTH && normaliseLines(query).match(/\S+/g)
   if (!words) return []
 
-  // Every kind of match needs the first word, which rules out most rows in one pass.
   const wordSources = words.map(createWordSource)
-  const candidateIndexes = getSearchKeys().rowIndexes.filter(
-    createWordMatcher(wordSources[0]).isInNameOrRegion
-  )
-
-  const indexes = new Set()
-  for (const isMatch of createRankedMatchers(wordSources)) {
-    if (indexes.size >= MAX_MATCH_COUNT) break
-    candidateIndexes.filter(isMatch).forEach(index => indexes.add(index))
-  }
-  return Array.from(indexes).slice(0, MAX_MATCH_COUNT).map(getSettlement)
+  const wordPatterns = Array.from(new Set(wordSources), source => new RegExp(` ${source}`))
+  const nameIndexes = findByName(wordSources, wordPatterns)
+  const indexes = nameIndexes.length > 0 ? nameIndexes : findByNameAndRegion(wordPatterns)
+  return indexes.slice(0, MAX_MATCH_COUNT).map(getSettlement)
 }

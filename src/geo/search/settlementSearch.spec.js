@@ -34,14 +34,15 @@ describe('searchSettlements', () => {
   it('lists each settlement of a name, with its own region, before longer names', () => {
     const matches = searchSettlements('newport').map(({ name, region }) => `${name}, ${region}`)
 
-    expect(matches.slice(0, 7)).toEqual([
+    expect(matches).toEqual([
       'Newport, Newport',
       'Newport, Isle of Wight',
       'Newport, Shropshire',
       'Newport, Essex',
       'Newport, East Riding of Yorkshire',
       'Newport, Pembrokeshire',
-      'Newport Pagnell, Buckinghamshire'
+      'Newport Pagnell, Buckinghamshire',
+      'Newport-on-Tay, Fife'
     ])
   })
 

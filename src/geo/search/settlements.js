@@ -46,11 +46,12 @@ function findNearestSettlement(ref) {
 /**
  * Returns `{ name, distanceM, bearingDeg, isInside }` for the main settlement of the square `ref`,
  * or else the nearest one, measured from the settlement to the centre of the square. Returns null
- * for a square that is not in WAB, because the table has no settlements there.
+ * for land that WAB does not map on this grid, where the nearest in the table is across the sea.
  */
 export function findSquareSettlement(ref) {
-  const status = parseReference(ref)?.status
-  if (status !== 'valid' && status !== 'sea') return null
+  const square = parseReference(ref)
+  const isOpenSea = square?.status === 'sea' && !square.irishGridRef
+  if (square?.status !== 'valid' && !isOpenSea) return null
 
   const settlement = getMainSettlement(ref) ?? findNearestSettlement(ref)
   return {

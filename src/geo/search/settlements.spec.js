@@ -81,7 +81,7 @@ describe('findSquareSettlement', () => {
     expect(listValidSquares().filter(({ ref }) => !findSquareSettlement(ref).name)).toEqual([])
   })
 
-  it.each(['O13', 'TW44', 'ZZ99'])('returns null for %s, which is not in WAB', ref => {
+  it.each(['O13', 'TW44', 'NW42', 'ZZ99'])('returns null for %s, which is not in WAB', ref => {
     expect(findSquareSettlement(ref)).toBeNull()
   })
 })

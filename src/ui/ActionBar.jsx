@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
-import { CONTENT_COLUMN, SPACE, useStyles } from '../styles'
+import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACE, useStyles } from '../styles'
 import { Button } from './Button'
 
 /** The bar of ActionButtons at the foot of a screen. Buttons that do not fit wrap to a new row. */
@@ -15,12 +15,17 @@ export function ActionBar({ edges = ['left', 'right', 'bottom'], children }) {
 }
 
 /** Takes Button's props. `weight` is its share of the row's spare width. */
-export function ActionButton({ weight = 1, isFullWidth = false, ...buttonProps }) {
+export function ActionButton({
+  weight = 1,
+  minWidth = MIN_TOUCH_SIZE,
+  isFullWidth = false,
+  ...buttonProps
+}) {
   const styles = useStyles(createStyles)
   return (
     <Button
       {...buttonProps}
-      style={[styles.button, { flexGrow: weight }, isFullWidth && styles.fullWidth]}
+      style={[styles.button, { flexGrow: weight, minWidth }, isFullWidth && styles.fullWidth]}
     />
   )
 }

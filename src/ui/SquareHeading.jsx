@@ -19,7 +19,8 @@ export function SquareHeading({ square, title, caption }) {
         >
           {square.ref}
         </Text>
-        <StatusBadge status={square.status} />
+        {/* The status of a British square over Northern Ireland is 'sea', which would mislead. */}
+        {!square.irishGridRef && <StatusBadge status={square.status} />}
       </View>
       <Text variant="titleLarge">{title}</Text>
       {caption ? <SecondaryText variant="bodyLarge">{caption}</SecondaryText> : null}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Text, useTheme } from 'react-native-paper'
 
-import { MAX_BAR_FONT_SCALE } from '../styles'
+import { MAX_BAR_FONT_SCALE, MAX_REGION_FONT_SCALE } from '../styles'
 import { formatPhonetic } from '../tools'
 import { Icon } from './Icon'
 import { ListRow } from './ListRow'
@@ -47,6 +47,7 @@ export function SquareRow({ squareRef, logState = 'needed', title, description, 
       title={title}
       description={description}
       trailing={stateIcon}
+      maxFontScale={MAX_REGION_FONT_SCALE}
       {...rowProps}
     />
   )

@@ -1,0 +1,98 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { CONTENT_COLUMN, SPACE } from '../../styles'
+import { SearchField, useIsLandscape } from '../../ui'
+import { Screen, ScreenScrollView, SquareMap } from '../components'
+import { ExampleQueries } from './components/ExampleQueries'
+import { LookupActions } from './components/LookupActions'
+import { NearbySquares } from './components/NearbySquares'
+import { SquareResult } from './components/SquareResult'
+import { SuggestionList } from './components/SuggestionList'
+import { UnmatchedMessage } from './components/UnmatchedMessage'
+import { useLookup } from './useLookup'
+
+// With less height than this, as on a small phone with the keyboard open, a fixed action bar would
+// cover the square, so the bar scrolls with it instead.
+const MIN_HEIGHT_FOR_FOOTER = { portrait: SPACE * 40, landscape: SPACE * 28 }
+
+export function LookupScreen() {
+  const { t } = useTranslation()
+  const isLandscape = useIsLandscape()
+  const [height, setHeight] = useState(Infinity)
+  const {
+    query,
+    matches,
+    openedMatch,
+    isSubmitted,
+    editQuery,
+    runQuery,
+    selectMatch,
+    submitQuery
+  } = useLookup()
+
+  const hasFooterRoom = height >= MIN_HEIGHT_FOR_FOOTER[isLandscape ? 'landscape' : 'portrait']
+  const actions = openedMatch?.status === 'valid' && <LookupActions match={openedMatch} />
+
+  function renderContent() {
+    if (openedMatch) {
+      return (
+        <SquareResult
+          key={openedMatch.ref}
+          match={openedMatch}
+          hasMap={!isLandscape}
+          actions={!hasFooterRoom && actions}
+          onOpenSquare={runQuery}
+        />
+      )
+    }
+    if (matches.length > 0) {
+      return <SuggestionList matches={matches} onSelectMatch={selectMatch} />
+    }
+    return (
+      <ScreenScrollView keyboardDismissMode="on-drag">
+        {query.trim() === '' ? (
+          <NearbySquares onOpenSquare={runQuery} />
+        ) : (
+          <UnmatchedMessage query={query} isSubmitted={isSubmitted} />
+        )}
+        <ExampleQueries onRunQuery={runQuery} />
+      </ScreenScrollView>
+    )
+  }
+
+  return (
+    <View
+      testID="lookup-screen"
+      style={styles.fill}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
+      <Screen footer={hasFooterRoom && actions}>
+        <View style={styles.panes}>
+          <View style={styles.fill}>
+            <View style={styles.field}>
+              <SearchField
+                label={t('lookup.field')}
+                value={query}
+                onChangeText={editQuery}
+                onFocus={() => editQuery(query)}
+                onSubmitEditing={submitQuery}
+              />
+            </View>
+            {renderContent()}
+          </View>
+          {isLandscape && openedMatch && (
+            <SquareMap squareRef={openedMatch.ref} onOpenSquare={runQuery} style={styles.fill} />
+          )}
+        </View>
+      </Screen>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  field: { ...CONTENT_COLUMN, paddingBottom: SPACE / 2 }
+})

@@ -45,7 +45,7 @@ export const LIGHT_COLORS = {
   mapSeaLabel: '#466A7E',
   mapMutedSea: '#E3E8E9',
   mapMutedLand: '#F5F6F6',
-  needed: '#D0DADC',
+  needed: '#C6D2D5',
   visited: '#1E9AA8',
   onVisited: '#00191D',
   activated: '#F2A900'
@@ -96,7 +96,7 @@ export const DARK_COLORS = {
   mapSeaLabel: '#6A90A3',
   mapMutedSea: '#151C1E',
   mapMutedLand: '#202729',
-  needed: '#364448',
+  needed: '#3C4B4F',
   visited: '#35B5C4',
   onVisited: '#00191D',
   activated: '#F2A900'

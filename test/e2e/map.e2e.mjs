@@ -1,3 +1,4 @@
+import { openMapTab } from '../../scripts/screenshots/openMapTab.mjs'
 import { openScenario, openTab, pressButton } from '../../scripts/screenshots/pageActions.mjs'
 import { expect, test } from './fixtures.mjs'
 
@@ -11,7 +12,7 @@ function getMapLabel(page, text) {
 // Centres the Map tab on the fix in SY78, and returns that point of the page.
 async function openCentredMap(page) {
   await openScenario(page, 'empty')
-  await openTab(page, 'Map')
+  await openMapTab(page)
   await pressButton(page, 'Centre on me')
   await expect(getMapLabel(page, 'Dorchester')).toBeVisible()
   const { x, y, width, height } = await page.getByTestId('collection-map').boundingBox()
@@ -64,7 +65,7 @@ test('the redraw after a drag leaves the map where it was', async ({ page }) => 
 
 test('a double tap zooms in', async ({ page }) => {
   await openScenario(page, 'empty')
-  await openTab(page, 'Map')
+  await openMapTab(page)
 
   await page.getByRole('img', { name: /^Map of all/ }).dblclick({ delay: 40 })
 

@@ -1,9 +1,10 @@
-import { openTab, pressButton } from '../pageActions.mjs'
+import { openMapTab } from '../openMapTab.mjs'
+import { pressButton } from '../pageActions.mjs'
 
 const CAMERA_ANIMATION_MS = 600
 
 async function openMap(page, ...buttonNames) {
-  await openTab(page, 'Map')
+  await openMapTab(page)
   for (const buttonName of buttonNames) await pressButton(page, buttonName)
   await page.waitForTimeout(CAMERA_ANIMATION_MS)
 }

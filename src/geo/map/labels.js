@@ -12,7 +12,8 @@ const MIN_MAJOR_TOWN_SQUARE_DP = 8
 const MIN_REF_SQUARE_DP = 44
 const MIN_TOWN_SQUARE_DP = 66
 
-const MIN_BLOCK_DP = 30
+// Letters in a smaller block would hide too many of its shaded squares.
+const MIN_BLOCK_DP = 55
 
 // The advance of every Roboto Mono glyph, as a fraction of the font size.
 const MONO_GLYPH_WIDTH = 0.6

@@ -65,11 +65,12 @@ function reserveCandidate(candidates, collisionIndex) {
   return label
 }
 
-function isBoxInSquare({ x, y, width, height }, squareCentre, squareSizeDp) {
-  return (
-    Math.abs(x + width / 2 - squareCentre.x) <= (squareSizeDp - width) / 2 &&
-    Math.abs(y + height / 2 - squareCentre.y) <= (squareSizeDp - height) / 2
-  )
+// A name is best inside its square, and worst with a grid line running along its length.
+function computePenalty({ x, y, width, height }, squareCentre, squareSizeDp) {
+  const horizontalExcess = Math.abs(x + width / 2 - squareCentre.x) - (squareSizeDp - width) / 2
+  const verticalExcess = Math.abs(y + height / 2 - squareCentre.y) - (squareSizeDp - height) / 2
+  if (verticalExcess > 0 && verticalExcess < height) return 2
+  return horizontalExcess > 0 || verticalExcess > 0 ? 1 : 0
 }
 
 // `index` is a row of the settlement table, which has the most prominent first.
@@ -101,12 +102,10 @@ export function layOutSquareTowns(view, squares, collisionIndex) {
 
   return towns.flatMap(({ origin, index }) => {
     const squareCentre = getSquarePoint(view, origin)
+    const getPenalty = ({ box }) => computePenalty(box, squareCentre, view.squareSizeDp)
     const candidates = listCandidates(names[index], locateTown(view, index))
-    // A name that crosses a grid line could be read as being in the next square.
-    const preferred = candidates.filter(({ box }) =>
-      isBoxInSquare(box, squareCentre, view.squareSizeDp)
-    )
-    return reserveCandidate(preferred.concat(candidates), collisionIndex) ?? []
+    candidates.sort((first, second) => getPenalty(first) - getPenalty(second))
+    return reserveCandidate(candidates, collisionIndex) ?? []
   })
 }
 

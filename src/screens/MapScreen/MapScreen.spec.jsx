@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { Rect } from 'react-native-svg'
 
@@ -123,6 +124,20 @@ describe('the card of a tapped square', () => {
     await pressButton('Close')
 
     expect(screen.queryByRole('button', { name: 'Details' })).toBeNull()
+  })
+
+  it('closes on the back button of Android', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener')
+    await renderMapTab()
+    const platformName = jest.replaceProperty(Platform, 'OS', 'android')
+    await tapMap(SP28_POINT)
+    platformName.restore()
+    const [, handleBackPress] = addListener.mock.lastCall
+
+    await act(async () => handleBackPress())
+
+    expect(screen.queryByRole('button', { name: 'Details' })).toBeNull()
+    expect(screen.getByRole('button', { name: /^Progress/ })).toBeOnTheScreen()
   })
 
   it('closes on a tap outside WAB', async () => {

@@ -2,7 +2,7 @@ import { openTab, pressButton } from './pageActions.mjs'
 
 export async function openExport(page, query) {
   await openTab(page, 'Logbook')
-  if (query) await page.getByLabel('Search by square or region').fill(query)
+  if (query) await page.getByRole('searchbox', { name: 'Search square or region' }).fill(query)
   await pressButton(page, 'Export')
 }
 

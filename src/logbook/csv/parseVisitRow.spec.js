@@ -65,6 +65,7 @@ describe('an imported row', () => {
     [{ ref: 'O13' }, 'O13 is in the Republic of Ireland'],
     [{ ref: 'TW93' }, 'TW93 is outside the WAB area'],
     [{ ref: 'NW42' }, 'NW42 is over Northern Ireland'],
+    [{ date: '9999-12-31 23:00-05:00' }, 'is in the future'],
     [{ type: 'constructor' }, 'The type “constructor” is not'],
     [{ source: 'paper' }, 'The source “paper” is not'],
     [{ lat: '91', lon: '0' }, 'The latitude “91” is not'],

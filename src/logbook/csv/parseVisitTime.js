@@ -5,6 +5,8 @@ import { parseTime } from './parseTime'
 
 // The phone that wrote the export may have a clock slightly ahead of this one's.
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS
+// visit.at has a four-digit year, which an offset could otherwise overflow.
+const MAX_TIME_MS = Date.UTC(9999, 11, 31)
 
 /**
  * Combines a row's date and time cells, or throws a CsvError. Returns `{ timeMs, assumptions }`,
@@ -16,7 +18,7 @@ export function parseVisitTime(dateCell, timeCell, nowMs) {
   const date = parseDate(dateCell)
   const time = selectTime(date.timeText, timeCell)
   const timeMs = date.dayStartMs + (time?.sinceDayStartMs ?? 0)
-  if (timeMs > nowMs + CLOCK_TOLERANCE_MS) {
+  if (timeMs > Math.min(nowMs + CLOCK_TOLERANCE_MS, MAX_TIME_MS)) {
     throw new CsvError('futureDate', { cell: `${dateCell} ${timeCell}`.trim() })
   }
 

@@ -74,6 +74,7 @@ describe('the preview', () => {
   it.each([
     ['the date range in words', '2 Nov 2026 to 6 Jan 2027'],
     ['that dates were read day first', 'Dates were read day first'],
+    ['a heading for the new visits', 'New visits'],
     ['a new visit as it was read', 'Visited · 00:00z 2 Nov 2026'],
     ['the line of a rejected row', 'Line 4'],
     ['the cause of a rejected row', /TA99 is a sea square/]

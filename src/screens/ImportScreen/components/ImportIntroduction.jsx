@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
+import { SPACE } from '../../../styles'
 import { EmptyState, ListRow, SectionHeading } from '../../../ui'
 import { ScreenScrollView } from '../../components'
 
@@ -13,11 +15,13 @@ export function ImportIntroduction() {
   const { t } = useTranslation()
   return (
     <ScreenScrollView>
-      <EmptyState
-        icon="file-import-outline"
-        title={t('csvImport.choose.title')}
-        body={t('csvImport.choose.body')}
-      />
+      <View style={styles.hero}>
+        <EmptyState
+          icon="file-import-outline"
+          title={t('csvImport.choose.title')}
+          body={t('csvImport.choose.body')}
+        />
+      </View>
       <SectionHeading>{t('csvImport.choose.heading')}</SectionHeading>
       {Object.entries(ICON_BY_TOPIC).map(([topic, icon]) => (
         <ListRow
@@ -30,3 +34,7 @@ export function ImportIntroduction() {
     </ScreenScrollView>
   )
 }
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: SPACE * 2 }
+})

@@ -3,16 +3,16 @@ import { createTracker, tryServiceCall } from './tracking'
 
 /** Builds everything that outlives the UI. `ready` resolves once tracking has started. */
 export function createRuntime(services) {
-  const { backgroundTask, clock, files, storage } = services
-  const store = createAppStore(services)
-  const persistence = createPersistence({ store, storage, clock })
+  const { backgroundTask, files } = services
+  const persistence = createPersistence(services)
+  const store = createAppStore({ ...services, persistence })
   const tracker = createTracker({ store, services, persistence })
   let isStopped = false
 
   async function loadAndStart() {
     // Screens appear when loading ends, and would show a false permission banner before this.
     await store.dispatch(refreshPermissions())
-    await persistence.load()
+    await persistence.load(store)
     if (isStopped) return
 
     tracker.startTracking()

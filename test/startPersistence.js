@@ -21,9 +21,9 @@ export function listKeys(storage, kind) {
 /** Starts a store and its persistence on fake services, without the tracker. */
 export async function startPersistence(serviceOverrides) {
   const services = createFakeServices(serviceOverrides)
-  const store = createAppStore(services)
-  const persistence = createPersistence({ store, ...services })
-  await persistence.load()
+  const persistence = createPersistence(services)
+  const store = createAppStore({ ...services, persistence })
+  await persistence.load(store)
 
   return {
     ...services,

@@ -7,8 +7,8 @@ import { settingsReducer } from './settings'
 import { storageReducer } from './storage'
 import { visitsReducer } from './visits'
 
-/** Thunks receive `services`, plus `persistence` once createPersistence has registered it. */
-export function createAppStore(services) {
+/** Thunks receive `dependencies`: the services and `persistence`. */
+export function createAppStore(dependencies) {
   return configureStore({
     reducer: {
       device: deviceReducer,
@@ -20,7 +20,7 @@ export function createAppStore(services) {
     },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...services } },
+        thunk: { extraArgument: dependencies },
         // Both checks traverse every visit on every action.
         immutableCheck: false,
         serializableCheck: false

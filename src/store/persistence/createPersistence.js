@@ -35,14 +35,9 @@ function createLoadAction(storedData) {
   })
 }
 
-function registerPersistence(persistence) {
-  return (dispatch, getState, extraArgument) => {
-    extraArgument.persistence = persistence
-  }
-}
-
-/** Loads `store` from `storage`, then decides when to write. See docs/storage.md. */
-export function createPersistence({ store, storage, clock }) {
+/** `load(store)` fills the store from `storage`, then writes its changes. See docs/storage.md. */
+export function createPersistence({ storage, clock }) {
+  let store = null
   let queueTail = Promise.resolve()
   let queuedWrite = null
   let writer = null
@@ -106,7 +101,8 @@ export function createPersistence({ store, storage, clock }) {
     if (hasChanged || isFixDue) flush()
   }
 
-  async function loadStore() {
+  async function loadStore(appStore) {
+    store = appStore
     const storedData = await readStoredData(storage)
     if (isStopped) return
 
@@ -136,6 +132,5 @@ export function createPersistence({ store, storage, clock }) {
     cancelRetry?.()
   }
 
-  store.dispatch(registerPersistence({ flush, importVisits }))
-  return { load: () => enqueueTask(loadStore), flush, stop }
+  return { load: appStore => enqueueTask(() => loadStore(appStore)), flush, importVisits, stop }
 }

@@ -1,7 +1,11 @@
 import notifee, { AndroidImportance } from '@notifee/react-native'
+import { Platform } from 'react-native'
 
 import { i18n } from '../i18n'
 import { ANDROID_NOTIFICATION_OPTIONS } from './notificationOptions'
+
+// Android drops new notifications from an app that has 50 showing, which a long drive reaches.
+const MAX_DISPLAYED_ALERT_COUNT = 20
 
 export function createNotifierService() {
   return {
@@ -24,8 +28,18 @@ export function createNotifierService() {
         // A Focus mode can let a time-sensitive notification through.
         ios: { interruptionLevel: 'timeSensitive', ...soundOptions }
       })
+      if (Platform.OS === 'android') await cancelOldestAlerts()
     }
   }
+}
+
+async function cancelOldestAlerts() {
+  const ids = (await notifee.getDisplayedNotifications())
+    .filter(({ notification }) => !notification.android.asForegroundService)
+    .sort((first, second) => Number(second.date) - Number(first.date))
+    .slice(MAX_DISPLAYED_ALERT_COUNT)
+    .map(({ id }) => id)
+  if (ids.length > 0) await notifee.cancelDisplayedNotifications(ids)
 }
 
 // Android fixes a channel's sound and vibration when it is created, so each pair has a channel.

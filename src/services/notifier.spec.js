@@ -18,6 +18,15 @@ async function showAlert(style) {
   return NotifeeApiModule.displayNotification.mock.lastCall[0]
 }
 
+/** Oldest first. On Android, date is the post time in epoch milliseconds, as a string. */
+function createDisplayedAlerts(count) {
+  return Array.from({ length: count }, (_, index) => ({
+    id: `alert-${index}`,
+    date: String(Date.UTC(2027, 0, 6, 14, index)),
+    notification: { android: { asForegroundService: false } }
+  }))
+}
+
 it('displays the title and body', async () => {
   expect(await showAlert()).toMatchObject(CONTENT)
 })
@@ -46,6 +55,26 @@ describePlatform('android', () => {
 
   it('opens the app on a tap', async () => {
     expect((await showAlert()).android.pressAction.launchActivity).toBe('default')
+  })
+
+  it('cancels the alerts that are older than the newest 20', async () => {
+    NotifeeApiModule.getDisplayedNotifications.mockResolvedValue(createDisplayedAlerts(22))
+
+    await showAlert()
+
+    const [cancelledIds] = NotifeeApiModule.cancelAllNotificationsWithIds.mock.lastCall
+    expect(cancelledIds).toEqual(['alert-1', 'alert-0'])
+  })
+
+  it('does not count the watch notification as an alert', async () => {
+    NotifeeApiModule.getDisplayedNotifications.mockResolvedValue([
+      { id: 'watch', date: '0', notification: { android: { asForegroundService: true } } },
+      ...createDisplayedAlerts(20)
+    ])
+
+    await showAlert()
+
+    expect(NotifeeApiModule.cancelAllNotificationsWithIds).not.toHaveBeenCalled()
   })
 })
 

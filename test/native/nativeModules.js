@@ -28,8 +28,10 @@ const IMPLEMENTATIONS = {
   LocationServices: { checkEnabled: async () => true },
   NotifeeApiModule: {
     ...EVENT_EMITTER_METHODS,
+    cancelAllNotificationsWithIds: resolveVoid,
     createChannel: resolveVoid,
     displayNotification: resolveVoid,
+    getDisplayedNotifications: async () => [],
     getNotificationSettings: async () => ({ authorizationStatus: 1 }),
     requestPermission: async () => ({ authorizationStatus: 1 }),
     stopForegroundService: resolveVoid

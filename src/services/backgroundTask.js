@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native'
 import BackgroundFetch from 'react-native-background-fetch'
 
 import { createDeferred } from './deferred'
@@ -30,6 +31,9 @@ export function createBackgroundTaskService() {
   return {
     async register(callback) {
       registration.resolve(callback)
+      // Android's configure() ends a running task, which in a headless start releases the wake lock
+      // before the callback has run. Android keeps the schedule from the last launch.
+      if (Platform.OS === 'android') await waitUntilActive()
       try {
         await BackgroundFetch.configure(FETCH_OPTIONS, runTask, finishTask)
       } catch {
@@ -37,6 +41,17 @@ export function createBackgroundTaskService() {
       }
     }
   }
+}
+
+async function waitUntilActive() {
+  if (AppState.currentState === 'active') return
+
+  const activation = createDeferred()
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') activation.resolve()
+  })
+  await activation.promise
+  subscription.remove()
 }
 
 function finishTask(taskId) {

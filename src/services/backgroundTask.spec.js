@@ -1,6 +1,7 @@
 import { NativeModules } from 'react-native'
 
-import { emitNativeEvent, runHeadlessTask } from '../../test/native/nativeModules'
+import { emitNativeEvent, runHeadlessTask, setAppState } from '../../test/native/nativeModules'
+import { describePlatform } from '../../test/native/platforms'
 import { createBackgroundTaskService } from './backgroundTask'
 
 const { RNBackgroundFetch } = NativeModules
@@ -76,4 +77,27 @@ it('does not reject when Background App Refresh is off', async () => {
   RNBackgroundFetch.configure.mockRejectedValue(new Error('1'))
 
   await expect(createBackgroundTaskService().register(jest.fn())).resolves.toBeUndefined()
+})
+
+describePlatform('android', () => {
+  it('schedules the task after a headless start only once the app opens', async () => {
+    await setAppState('background')
+    createBackgroundTaskService().register(jest.fn())
+    await runHeadlessTask('BackgroundFetch', EVENT)
+    expect(RNBackgroundFetch.configure).not.toHaveBeenCalled()
+
+    await setAppState('active')
+
+    expect(RNBackgroundFetch.configure).toHaveBeenCalledTimes(1)
+  })
+})
+
+describePlatform('ios', () => {
+  it('schedules the task in a background launch', async () => {
+    await setAppState('background')
+
+    await createBackgroundTaskService().register(jest.fn())
+
+    expect(RNBackgroundFetch.configure).toHaveBeenCalledTimes(1)
+  })
 })

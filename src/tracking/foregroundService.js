@@ -1,5 +1,5 @@
 import { i18n } from '../i18n'
-import { selectIsLocationDisabled, selectLive } from '../store'
+import { selectIsLocationDisabled, selectLive, selectPermissions } from '../store'
 import { formatAreaLabel } from './areaLabel'
 import { getLiveReading } from './liveReading'
 import { tryServiceCall } from './tryServiceCall'
@@ -29,7 +29,7 @@ function formatBody({ square, isStale }) {
 export function createForegroundService({ store, services }) {
   const { appState, clock, watchNotification } = services
   let shouldRun = false
-  let shownContent = null
+  let shownDisplayKey = null
   // Each step waits for the previous one, whose outcome decides between start, update and stop.
   let queue = Promise.resolve()
 
@@ -43,40 +43,47 @@ export function createForegroundService({ store, services }) {
     }
   }
 
+  // Android discards a notification posted without permission, so a grant must post it again.
+  function getDisplayKey({ title, body }) {
+    return [title, body, selectPermissions(store.getState()).notifications].join()
+  }
+
   async function startService() {
     // Checked here, not when queued: Android refuses a start from the background.
     if (!appState.isForeground()) return
 
     const content = createContent()
+    const displayKey = getDisplayKey(content)
     const hasStarted = await tryServiceCall('watchNotification.start', () =>
       watchNotification.start(content)
     )
-    if (hasStarted) shownContent = content
+    if (hasStarted) shownDisplayKey = displayKey
   }
 
   async function updateService() {
     const content = createContent()
-    if (content.title === shownContent.title && content.body === shownContent.body) return
+    const displayKey = getDisplayKey(content)
+    if (displayKey === shownDisplayKey) return
 
     const hasUpdated = await tryServiceCall('watchNotification.update', () =>
       watchNotification.update(content)
     )
-    if (hasUpdated) shownContent = content
+    if (hasUpdated) shownDisplayKey = displayKey
   }
 
   async function stopService() {
-    if (shownContent === null) return
-    shownContent = null
+    if (shownDisplayKey === null) return
+    shownDisplayKey = null
     await tryServiceCall('watchNotification.stop', () => watchNotification.stop())
   }
 
   function reconcileService() {
     if (!shouldRun) return stopService()
-    return shownContent === null ? startService() : updateService()
+    return shownDisplayKey === null ? startService() : updateService()
   }
 
   return {
-    isRunning: () => shownContent !== null,
+    isRunning: () => shownDisplayKey !== null,
 
     /** Starts or stops the service, or brings its text up to date. */
     setRunning(nextShouldRun) {

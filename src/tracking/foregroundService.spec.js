@@ -1,6 +1,6 @@
 import { CROMER, DUBLIN, NORTH_SEA, OFFSHORE_CROMER, ST_HELIER } from '../../test/positions'
 import { restartRuntime, startRuntime } from '../../test/startRuntime'
-import { selectIsWatching, setWatching } from '../store'
+import { requestPermission, selectIsWatching, setWatching } from '../store'
 
 const WAITING_CONTENT = {
   title: 'Waiting for a GPS fix',
@@ -105,6 +105,18 @@ describe('the watch notification', () => {
     const { location, watchNotification } = await startRuntime({ isWatching: true })
 
     await location.emitFixes(CROMER, { durationSec: 300 })
+
+    expect(watchNotification.updateCount).toBe(1)
+  })
+
+  it('is posted again when notifications are allowed during the watch', async () => {
+    const { clock, store, watchNotification } = await startRuntime({
+      isWatching: true,
+      permissions: { notifications: 'denied' }
+    })
+
+    await store.dispatch(requestPermission('notifications'))
+    await clock.advanceTime(0)
 
     expect(watchNotification.updateCount).toBe(1)
   })

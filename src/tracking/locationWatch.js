@@ -56,5 +56,5 @@ export function createLocationWatch({ store, services: { clock, location } }, on
     }
   }
 
-  return { restartWatch, setIntervalSec }
+  return { markLocationEnabled, restartWatch, setIntervalSec }
 }

@@ -42,6 +42,8 @@ export function createWatchController(context, onFix) {
 
     foregroundService.setRunning(isBackgroundWatchActive)
     locationWatch.setIntervalSec(getIntervalSec(state))
+    // Without permission no watch runs, so nothing else would end the report that location is off.
+    if (!selectHasLocationPermission(state)) locationWatch.markLocationEnabled()
 
     // Opening the app resumes the watch, so its next stop is reported too.
     const hasResumed = isBackgroundWatchActive && selectIsForeground(state)

@@ -129,6 +129,18 @@ describe('location switched off', () => {
     expect(selectIsLocationDisabled(store.getState())).toBe(false)
   })
 
+  it('is no longer reported when switching it on reveals a missing permission', async () => {
+    const { appState, clock, location, permissions, store } = await switchLocationOff()
+    appState.setForeground(false)
+
+    location.isEnabled = true
+    permissions.setStatus({ location: 'denied' })
+    appState.setForeground(true)
+    await clock.advanceTime(60_000)
+
+    expect(selectIsLocationDisabled(store.getState())).toBe(false)
+  })
+
   it('gives fixes again within 10 s of being switched on', async () => {
     const { location, store } = await switchLocationOff()
 

@@ -43,6 +43,7 @@
         </FrameLayout>
 
         <ImageView
+            android:id="@+id/widget_logo"
             android:layout_width="20dp"
             android:layout_height="24dp"
             android:layout_marginStart="4dp"

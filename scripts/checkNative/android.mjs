@@ -116,7 +116,6 @@ function checkBackupRules(manifest) {
 function checkGradleFiles() {
   const appGradlePath = 'android/app/build.gradle'
   assertContains('android/build.gradle', 'minSdkVersion = 26')
-  assertContains(appGradlePath, `versionName "${readJson('package.json').version}"`)
   assertContains(appGradlePath, 'assets.srcDirs += ["../../assets"]')
 
   const [, releaseBlock] = readText(appGradlePath).match(/buildTypes \{.*?release \{(.*?)\}/s)

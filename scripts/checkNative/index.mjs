@@ -7,10 +7,12 @@ import { checkAutolinking, checkCodegen } from './autolinking.mjs'
 import { checkBundles } from './bundles.mjs'
 import { checkIosConfiguration } from './ios.mjs'
 import { checkSyntax } from './syntax.mjs'
+import { checkVersions } from './versions.mjs'
 import { checkXcodeProject } from './xcodeProject.mjs'
 
 // Fastest first.
 const CHECKS = {
+  versions: checkVersions,
   android: checkAndroidProject,
   resources: checkAndroidResources,
   ios: checkIosConfiguration,

@@ -7,7 +7,6 @@ import {
   assertExists,
   assertSameMembers,
   listFiles,
-  readJson,
   readPlist,
   readText,
   readXml
@@ -37,7 +36,7 @@ export function checkXcodeProject() {
 
   // Set on the project, because the app and its extension must have the same version.
   for (const settings of listBuildSettings(objects, root)) {
-    assert.equal(settings.MARKETING_VERSION, readJson('package.json').version)
+    assert.ok(settings.MARKETING_VERSION, `${PROJECT_PATH} must set MARKETING_VERSION`)
   }
 }
 

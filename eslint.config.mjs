@@ -145,7 +145,7 @@ export default defineConfig([
     languageOptions: { globals: globals.jest }
   },
   {
-    files: ['dev/**', 'test/e2e/**', 'scripts/screenshots/**'],
+    files: ['dev/**', 'test/e2e/**', 'scripts/screenshots/**', 'scripts/benchScreens.mjs'],
     languageOptions: { globals: globals.browser }
   }
 ])

@@ -1,12 +1,7 @@
 // Usage: npm run capture:screenshots -- [state_name_prefix ...]
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { chromium } from '@playwright/test'
-import { build, preview } from 'vite'
-
-import { CHROMIUM_LAUNCH_OPTIONS } from '../chromium.mjs'
+import { withPreviewBuild } from '../withPreviewBuild.mjs'
 import { loadStates } from './loadStates.mjs'
 import { openScenario, waitForAnimations } from './pageActions.mjs'
 import { scaleText } from './scaleText.mjs'
@@ -48,33 +43,15 @@ async function captureLayout({ browser, baseURL, state, layout }) {
   await page.close()
 }
 
-async function captureStates(states, baseURL) {
-  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS)
-  for (const state of states) {
-    console.log(state.name)
-    const layouts = state.hasAllLayouts ? ALL_LAYOUTS : PHONE_LAYOUTS
-    await Promise.all(layouts.map(layout => captureLayout({ browser, baseURL, state, layout })))
-  }
-  await browser.close()
-}
-
 const prefixes = process.argv.length > 2 ? process.argv.slice(2) : ['']
 const states = (await loadStates()).filter(({ name }) =>
   prefixes.some(prefix => name.startsWith(prefix))
 )
 
-// A built preview loads several times as fast as the dev server's separate modules.
-const buildDirectory = await mkdtemp(join(tmpdir(), 'squarewave-preview-'))
-const viteConfig = {
-  root: 'dev',
-  logLevel: 'error',
-  build: { outDir: buildDirectory, minify: false }
-}
-await build(viteConfig)
-const server = await preview(viteConfig)
-try {
-  await captureStates(states, server.resolvedUrls.local[0])
-} finally {
-  await server.close()
-  await rm(buildDirectory, { recursive: true })
-}
+await withPreviewBuild(async ({ browser, baseURL }) => {
+  for (const state of states) {
+    console.log(state.name)
+    const layouts = state.hasAllLayouts ? ALL_LAYOUTS : PHONE_LAYOUTS
+    await Promise.all(layouts.map(layout => captureLayout({ browser, baseURL, state, layout })))
+  }
+})

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
 
 import { App } from '../src/App'
 import { createClockService } from '../src/services/clock'
@@ -6,6 +6,7 @@ import { restartRuntime, startRuntime } from './startRuntime'
 
 const START_TIME = new Date('2027-01-06T14:32:00Z')
 const TRANSITION_DURATION_MS = 500
+const WINDOW_SIZE = { width: 390, height: 844 }
 
 const user = userEvent.setup()
 let currentApp = null
@@ -65,5 +66,9 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
+  // The event bubbles to the tab view, which keeps hidden tabs mounted only once it has a size.
+  fireEvent(screen.getByRole('heading', { name: 'Squarewave' }), 'layout', {
+    nativeEvent: { layout: WINDOW_SIZE }
+  })
   return pressControl('tab', name)
 }

@@ -22,16 +22,8 @@ export function listBoundaries() {
   return getBoundaryTable().boundaries
 }
 
-/** Tests whether a position is within `marginDeg` of a boundary's bounding box. */
-export function isNearBounds({ bounds }, { lat, lon }, marginDeg) {
-  return (
-    lon <= bounds.east + marginDeg &&
-    lat <= bounds.north + marginDeg &&
-    lon >= bounds.west - marginDeg &&
-    lat >= bounds.south - marginDeg &&
-    // The comparisons take null for 0, which is a longitude inside the extent.
-    Number.isFinite(lon)
-  )
+export function isInBounds(bounds, lat, lon) {
+  return lon <= bounds.east && lat <= bounds.north && lon >= bounds.west && lat >= bounds.south
 }
 
 /** Returns a boundary's polygon, on the grid `boundary.system`. */
@@ -39,9 +31,9 @@ export function getBoundaryPolygon(boundary) {
   return getPolygon(boundary.rings)
 }
 
-/** Returns the polygon of the Republic of Ireland and its waters, on the Irish Grid. */
-export function getRoiPolygon() {
-  return getBoundaryPolygon(getBoundaryTable().boundaries.find(({ id }) => id === 'ROI'))
+/** Returns the polygon within which the grid `system` names squares. NI precedes ROI. */
+export function getGridPolygon(system) {
+  return getBoundaryPolygon(listBoundaries().find(boundary => boundary.system === system))
 }
 
 /** Returns the polygon of a square's second country, or null if the square has only one. */

@@ -1,5 +1,5 @@
 // An edge is a grid line or a border: any segment at which resolvePosition's answer can change.
-import { getBoundaryPolygon, getCountryZone, isNearBounds, listBoundaries } from './boundaries'
+import { getBoundaryPolygon, getCountryZone, isInBounds, listBoundaries } from './boundaries'
 import { getDestination, measureBetween } from './distance'
 import { projectToGrid, unprojectFromGrid } from './grids'
 import { listRingSegments, listSegmentsNear } from './polygon'
@@ -26,8 +26,8 @@ const DATA_ERROR_M = { gridLine: 5, border: 25 }
 // WAB maps of the Channel Islands use either WGS84 or ED50, whose grid lines are up to 205 m apart.
 const CI_MARGIN_M = 250
 
-function listSquareSides(ref) {
-  const { easting, northing } = getSquareOrigin(ref)
+/** Lists the four sides of the square with the given south-west corner, as segments. */
+export function listSquareSides({ easting, northing }) {
   return listRingSegments([
     { easting, northing },
     { easting, northing: northing + SQUARE_SIZE_M },
@@ -36,10 +36,20 @@ function listSquareSides(ref) {
   ])
 }
 
+function isNearBounds({ west, south, east, north }, { lat, lon }) {
+  const searchBounds = {
+    west: west - SEARCH_RADIUS_DEG,
+    south: south - SEARCH_RADIUS_DEG,
+    east: east + SEARCH_RADIUS_DEG,
+    north: north + SEARCH_RADIUS_DEG
+  }
+  return isInBounds(searchBounds, lat, lon)
+}
+
 // Each group is `{ kind, system, gridPoint, segments }`, with `position` as a point on its grid.
 function listEdgeGroups(position, current, radiusM) {
   const groups = listBoundaries()
-    .filter(boundary => isNearBounds(boundary, position, SEARCH_RADIUS_DEG))
+    .filter(boundary => isNearBounds(boundary.bounds, position))
     .map(boundary => {
       const gridPoint = projectToGrid(boundary.system, position)
       const segments = listSegmentsNear(getBoundaryPolygon(boundary), gridPoint, radiusM)
@@ -50,8 +60,9 @@ function listEdgeGroups(position, current, radiusM) {
   const { ref, system } = current
   const countryZone = getCountryZone(ref)
   const countryBorder = countryZone ? listSegmentsNear(countryZone, current, radiusM) : []
+  const sides = listSquareSides(getSquareOrigin(ref))
   return [
-    { kind: 'gridLine', system, gridPoint: current, segments: listSquareSides(ref) },
+    { kind: 'gridLine', system, gridPoint: current, segments: sides },
     { kind: 'border', system, gridPoint: current, segments: countryBorder },
     ...groups
   ]

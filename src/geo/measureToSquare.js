@@ -1,14 +1,26 @@
-import { getRoiPolygon } from './boundaries'
-import { measureBetween } from './distance'
+import { getGridPolygon } from './boundaries'
+import { getDestination, measureBetween } from './distance'
+import { listSquareSides } from './edges'
 import { projectToGrid, unprojectFromGrid } from './grids'
 import { isInPolygon, listSegmentsNear } from './polygon'
 import {
   clampToRange,
+  findCrossingFraction,
   findNearestFraction,
   interpolateSegment,
   measureGridDistance
 } from './segments'
-import { SQUARE_SIZE_M, getSquareOrigin } from './squareRef'
+import { SQUARE_SIZE_M, getSquareCentre, getSquareOrigin } from './squareRef'
+
+const MAX_PROJECTED_DISTANCE_M = 1000000
+
+// A grid distorts with distance, and is singular 90 degrees from its central meridian. A remote
+// position is replaced by a nearer one on the same great circle, which faces the same corner.
+function clampDistanceFrom(centre, position) {
+  const { distanceM, bearingDeg } = measureBetween(centre, position)
+  if (distanceM <= MAX_PROJECTED_DISTANCE_M) return position
+  return getDestination(centre, { distanceM: MAX_PROJECTED_DISTANCE_M, bearingDeg })
+}
 
 function clampToSquare({ easting, northing }, origin) {
   return {
@@ -21,16 +33,35 @@ function isInSquare(gridPoint, origin) {
   return measureGridDistance(gridPoint, clampToSquare(gridPoint, origin)) === 0
 }
 
-// The Republic's part of an Irish square is not in WAB, so there the nearest point is on the border.
+function listNearestPoints(segments, gridPoint) {
+  return segments.map(segment =>
+    interpolateSegment(segment, findNearestFraction(segment, gridPoint))
+  )
+}
+
+function listIntersections(segments, side) {
+  return segments.flatMap(segment => {
+    const fraction = findCrossingFraction(segment, side)
+    return fraction === null ? [] : [interpolateSegment(segment, fraction)]
+  })
+}
+
+// Only the part of a square inside its grid's polygon has the square's reference: the Republic's
+// part of an Irish square, for example, does not.
 function findNearestPoint(gridPoint, origin) {
+  const polygon = getGridPolygon(origin.system)
   const clampedPoint = clampToSquare(gridPoint, origin)
-  if (origin.system !== 'IRISH' || !isInPolygon(getRoiPolygon(), clampedPoint)) return clampedPoint
+  if (isInPolygon(polygon, clampedPoint)) return clampedPoint
 
   const radiusM = SQUARE_SIZE_M / 2
   const centre = { easting: origin.easting + radiusM, northing: origin.northing + radiusM }
-  const [nearest] = listSegmentsNear(getRoiPolygon(), centre, radiusM)
-    .map(segment => interpolateSegment(segment, findNearestFraction(segment, gridPoint)))
-    .filter(point => isInSquare(point, origin))
+  const border = listSegmentsNear(polygon, centre, radiusM)
+  const sides = listSquareSides(origin)
+  const [nearest] = [
+    ...listNearestPoints(border, gridPoint).filter(point => isInSquare(point, origin)),
+    ...listNearestPoints(sides, gridPoint).filter(point => isInPolygon(polygon, point)),
+    ...sides.flatMap(side => listIntersections(border, side))
+  ]
     .map(point => ({ point, distanceM: measureGridDistance(gridPoint, point) }))
     .sort((first, second) => first.distanceM - second.distanceM)
   return nearest?.point ?? clampedPoint
@@ -42,7 +73,7 @@ function findNearestPoint(gridPoint, origin) {
  */
 export function measureToSquare(position, ref) {
   const origin = getSquareOrigin(ref)
-  const gridPoint = projectToGrid(origin.system, position)
+  const gridPoint = projectToGrid(origin.system, clampDistanceFrom(getSquareCentre(ref), position))
   const nearestPoint = findNearestPoint(gridPoint, origin)
   if (measureGridDistance(gridPoint, nearestPoint) === 0) {
     return { distanceM: 0, bearingDeg: 0, isInside: true }

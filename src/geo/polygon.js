@@ -1,6 +1,8 @@
 // A polygon's segments are indexed by bands of northing, so that a query reads only a few of them.
 const BAND_HEIGHT_M = 1000
 
+const NO_SEGMENTS = []
+
 function getBandIndex(northing) {
   return Math.floor(northing / BAND_HEIGHT_M)
 }
@@ -59,7 +61,7 @@ function getEastingAt({ start, end }, northing) {
 
 /** Tests a grid point by the even-odd rule, with a ray to the east. */
 export function isInPolygon(polygon, { easting, northing }) {
-  const segments = polygon.segmentsByBand.get(getBandIndex(northing)) ?? []
+  const segments = polygon.segmentsByBand.get(getBandIndex(northing)) ?? NO_SEGMENTS
   let isInside = false
   // Without a JIT compiler, an indexed loop is much faster than for...of.
   for (let index = 0; index < segments.length; index++) {
@@ -77,7 +79,7 @@ export function listSegmentsNear(polygon, { easting, northing }, radiusM) {
   const east = easting + radiusM
   const lastBand = getBandIndex(northing + radiusM)
   for (let band = getBandIndex(northing - radiusM); band <= lastBand; band++) {
-    for (const segment of polygon.segmentsByBand.get(band) ?? []) {
+    for (const segment of polygon.segmentsByBand.get(band) ?? NO_SEGMENTS) {
       if (segment.east >= west && segment.west <= east) segments.add(segment)
     }
   }

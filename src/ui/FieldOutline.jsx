@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper'
 import { SPACE, useStyles } from '../styles'
 
 /** A field's border and visible label. `children` supply the accessible name. */
-export function FieldOutline({ label, isFocused = false, isInvalid, style, children }) {
+export function FieldOutline({ label, isFocused = false, isInvalid, isInDialog, style, children }) {
   const styles = useStyles(createStyles)
   return (
     <View style={[styles.root, style]}>
@@ -14,7 +14,12 @@ export function FieldOutline({ label, isFocused = false, isInvalid, style, child
         aria-hidden
         variant="bodySmall"
         numberOfLines={1}
-        style={[styles.label, isFocused && styles.focusedLabel, isInvalid && styles.invalidLabel]}
+        style={[
+          styles.label,
+          isInDialog && styles.dialogLabel,
+          isFocused && styles.focusedLabel,
+          isInvalid && styles.invalidLabel
+        ]}
       >
         {label}
       </Text>
@@ -45,6 +50,7 @@ function createStyles({ colors }) {
       color: colors.onSurfaceVariant,
       pointerEvents: 'none'
     },
+    dialogLabel: { backgroundColor: colors.card },
     focusedLabel: { color: colors.primary },
     invalidLabel: { color: colors.error }
   })

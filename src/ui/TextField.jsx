@@ -14,6 +14,7 @@ export function TextField({
   maxLength,
   errorMessage,
   height,
+  isInDialog,
   inputStyle,
   onFocusChange,
   ...inputProps
@@ -32,6 +33,7 @@ export function TextField({
       <FieldOutline
         label={label}
         isFocused={isFocused}
+        isInDialog={isInDialog}
         isInvalid={Boolean(errorMessage)}
         style={{ height }}
       >

@@ -49,6 +49,18 @@ describe('the list', () => {
     expect(listLogbookRefs()).toContain('SY88')
   })
 
+  it('ignores the layout event of a row that a search has removed', async () => {
+    await renderLogbook()
+    const [lastCell] = screen.UNSAFE_root.findAll(
+      ({ props }) => props.index === 3 && props.onLayout
+    )
+    const { onLayout } = lastCell.props
+
+    enterLogbookQuery('J37')
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 63 } } })).not.toThrow()
+  })
+
   it.each([
     ['Square', ['J37', 'ST59', 'SY68', 'SY78']],
     ['Region', ['J37', 'SY68', 'SY78', 'ST59']]

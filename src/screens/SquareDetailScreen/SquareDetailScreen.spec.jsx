@@ -40,7 +40,7 @@ describe('a logged square', () => {
     await renderSquareDetail('ST59')
 
     const [firstRow, secondRow] = screen.getAllByHintText('Edit or delete this visit')
-    expect(firstRow).toHaveTextContent(/Activated · Wales14:05z 6 Jan 2027 40 m net/)
+    expect(firstRow).toHaveTextContent(/Activated · Wales14:05z 6 Jan 202740 m net/)
     expect(secondRow).toHaveTextContent(/Visited · Wales09:12z 2 Jan 2027 · logged automatically/)
   })
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { getMainSettlement } from '../../../geo'
 import { filterVisitsByCountry, getLogState } from '../../../logbook'
 import { SPACE } from '../../../styles'
-import { formatPhonetic, formatSquareLabel, joinDetails } from '../../../tools'
+import { formatPhonetic, joinDetails } from '../../../tools'
 import { Badge, SquareHeading, VISIT_TYPE_ICONS } from '../../../ui'
 import { formatSquareTitle } from '../../components'
-import { useSetting } from '../../hooks'
 
 const BADGE_APPEARANCES = {
   activated: { icon: VISIT_TYPE_ICONS.activated, tone: 'notice' },
@@ -18,7 +18,6 @@ const BADGE_APPEARANCES = {
 export function SquareSummary({ square, visits }) {
   const { t } = useTranslation()
   const { ref, countries } = square
-  const squareLabel = formatSquareLabel(ref, useSetting('distanceUnit'))
 
   function renderBadge(country) {
     const logState = getLogState(filterVisitsByCountry(visits, square, country))
@@ -34,7 +33,7 @@ export function SquareSummary({ square, visits }) {
       <SquareHeading
         square={square}
         title={formatSquareTitle(square)}
-        caption={joinDetails(formatPhonetic(ref), square.status === 'valid' && squareLabel)}
+        caption={joinDetails(formatPhonetic(ref), getMainSettlement(ref)?.name)}
       />
       {visits.length > 0 && <View style={styles.badges}>{countries.map(renderBadge)}</View>}
     </>

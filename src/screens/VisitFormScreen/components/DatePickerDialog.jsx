@@ -1,15 +1,17 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ThemeProvider, useTheme } from 'react-native-paper'
+import { PaperProvider, useTheme } from 'react-native-paper'
 import { Calendar } from 'react-native-paper-dates'
 
-import { Button } from '../../../ui'
+import { Button, Icon } from '../../../ui'
 import { formatPickerDay, parsePickerDay } from '../pickerValues'
 import { PICKER_LOCALE, PickerDialog } from './PickerDialog'
 
 // Seven 48 dp columns, and the height of the library's header with a six-week month.
 const CALENDAR_SIZE = { width: 336, height: 432 }
 const WAB_START_YEAR = 1969
+// Paper's own icons have the role 'img' and no name.
+const CALENDAR_SETTINGS = { icon: iconProps => <Icon {...iconProps} /> }
 
 /** `day`, `currentDay` and the value for `onConfirm` are UTC days, such as '2027-01-06'. */
 export function DatePickerDialog({ day, currentDay, onConfirm, onDismiss }) {
@@ -32,7 +34,7 @@ export function DatePickerDialog({ day, currentDay, onConfirm, onDismiss }) {
       actions={actions}
       onDismiss={onDismiss}
     >
-      <ThemeProvider theme={calendarTheme}>
+      <PaperProvider theme={calendarTheme} settings={CALENDAR_SETTINGS}>
         <Calendar
           locale={PICKER_LOCALE}
           mode="single"
@@ -44,7 +46,7 @@ export function DatePickerDialog({ day, currentDay, onConfirm, onDismiss }) {
           validRange={{ endDate: currentDate }}
           onChange={selection => onConfirm(formatPickerDay(selection.date))}
         />
-      </ThemeProvider>
+      </PaperProvider>
     </PickerDialog>
   )
 }

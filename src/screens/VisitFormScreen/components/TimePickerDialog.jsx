@@ -96,6 +96,7 @@ function TypedTimeDialog({ initialTime, onSwitchInput, onConfirm, onDismiss }) {
       <View style={styles.field}>
         <TextField
           label={t('visitForm.typedTime')}
+          isInDialog
           autoFocus
           selectTextOnFocus
           inputMode="numeric"

@@ -1,4 +1,11 @@
-import { AIRY_1830, AIRY_MODIFIED, WGS84, createHelmertShift } from './datum'
+import {
+  AIRY_1830,
+  AIRY_MODIFIED,
+  WGS84,
+  convertNormalToPosition,
+  convertPositionToNormal,
+  createHelmertShift
+} from './datum'
 import { createTransverseMercator } from './transverseMercator'
 
 const GRIDS = {
@@ -47,12 +54,14 @@ const GRIDS = {
 /** Converts a WGS84 `{ lat, lon }` to `{ easting, northing }` in metres on the grid `system`. */
 export function projectToGrid(system, position) {
   const { datum, projection } = GRIDS[system]
-  return projection.project(datum ? datum.shiftFromWgs84(position) : position)
+  return projection.project(
+    datum ? datum.shiftFromWgs84(position) : convertPositionToNormal(position)
+  )
 }
 
 /** Converts `{ easting, northing }` in metres on the grid `system` to a WGS84 `{ lat, lon }`. */
 export function unprojectFromGrid(system, gridPoint) {
   const { datum, projection } = GRIDS[system]
   const position = projection.unproject(gridPoint)
-  return datum ? datum.shiftToWgs84(position) : position
+  return datum ? convertNormalToPosition(datum.shiftToWgs84(position)) : position
 }

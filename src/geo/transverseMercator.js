@@ -2,6 +2,7 @@
 // the Ordnance Survey guide agrees with it on the mainland, but loses accuracy with distance from
 // the central meridian, and Rockall is 11.7 degrees from it.
 import { RADIANS_PER_DEGREE } from './angles'
+import { convertPositionToNormal } from './datum'
 
 // Each row holds the factors of n, n^2 and n^3 in one term, where n is the third flattening.
 const FORWARD_SERIES = [
@@ -30,31 +31,34 @@ function computeCoefficients(series, thirdFlattening) {
 // `north` are in units of the rectifying radius. The terms' angles are 2, 4 and 6 times these, so
 // each term's functions follow from the previous term's by the angle sum identities.
 function applySeries(coefficients, east, north) {
-  const sinStep = Math.sin(2 * north)
-  const cosStep = Math.cos(2 * north)
-  const sinhStep = Math.sinh(2 * east)
-  const coshStep = Math.cosh(2 * east)
-  let sin = 0
-  let cos = 1
-  let sinh = 0
-  let cosh = 1
-  let eastSum = east
-  let northSum = north
-  for (let index = 0; index < coefficients.length; index++) {
-    const previousSin = sin
-    const previousSinh = sinh
-    sin = previousSin * cosStep + cos * sinStep
-    cos = cos * cosStep - previousSin * sinStep
-    sinh = previousSinh * coshStep + cosh * sinhStep
-    cosh = cosh * coshStep + previousSinh * sinhStep
-    eastSum += coefficients[index] * cos * sinh
-    northSum += coefficients[index] * sin * cosh
+  const sin2 = Math.sin(2 * north)
+  const cos2 = Math.cos(2 * north)
+  const sinh2 = Math.sinh(2 * east)
+  const cosh2 = Math.cosh(2 * east)
+  const sin4 = 2 * sin2 * cos2
+  const cos4 = 2 * cos2 * cos2 - 1
+  const sinh4 = 2 * sinh2 * cosh2
+  const cosh4 = 2 * cosh2 * cosh2 - 1
+  const sin6 = sin4 * cos2 + cos4 * sin2
+  const cos6 = cos4 * cos2 - sin4 * sin2
+  const sinh6 = sinh4 * cosh2 + cosh4 * sinh2
+  const cosh6 = cosh4 * cosh2 + sinh4 * sinh2
+  return {
+    east:
+      east +
+      coefficients[0] * cos2 * sinh2 +
+      coefficients[1] * cos4 * sinh4 +
+      coefficients[2] * cos6 * sinh6,
+    north:
+      north +
+      coefficients[0] * sin2 * cosh2 +
+      coefficients[1] * sin4 * cosh4 +
+      coefficients[2] * sin6 * cosh6
   }
-  return { east: eastSum, north: northSum }
 }
 
 /**
- * Creates `project({ lat, lon })` and `unproject({ easting, northing })` for positions on
+ * Creates `project(normal)` and `unproject({ easting, northing })` for positions on
  * `ellipsoid`. The position `trueOrigin` has the grid coordinates `trueOriginGridPoint`.
  */
 export function createTransverseMercator({
@@ -71,23 +75,29 @@ export function createTransverseMercator({
   const forwardCoefficients = computeCoefficients(FORWARD_SERIES, thirdFlattening)
   const inverseCoefficients = computeCoefficients(INVERSE_SERIES, thirdFlattening)
   const latitudeCoefficients = computeCoefficients(LATITUDE_SERIES, thirdFlattening)
+  const sinMeridian = Math.sin(trueOrigin.lon * RADIANS_PER_DEGREE)
+  const cosMeridian = Math.cos(trueOrigin.lon * RADIANS_PER_DEGREE)
   const meridianEasting = trueOriginGridPoint.easting
   const equatorNorthing =
-    trueOriginGridPoint.northing - scaledRadiusM * projectUnscaled(trueOrigin).north
+    trueOriginGridPoint.northing -
+    scaledRadiusM * projectUnscaled(convertPositionToNormal(trueOrigin)).north
 
-  function projectUnscaled({ lat, lon }) {
-    const sinLat = Math.sin(lat * RADIANS_PER_DEGREE)
-    const lonOffsetRad = (lon - trueOrigin.lon) * RADIANS_PER_DEGREE
-    const isometricLat = Math.atanh(sinLat) - eccentricity * Math.atanh(eccentricity * sinLat)
+  function projectUnscaled({ x, y, z }) {
+    const length = Math.sqrt(x * x + y * y + z * z)
+    const isometricOffset = eccentricity * Math.atanh((eccentricity * z) / length)
+    // The direction of the point on the conformal sphere, with x on the central meridian.
+    const sphereX = x * cosMeridian + y * sinMeridian
+    const sphereY = y * cosMeridian - x * sinMeridian
+    const sphereZ = z * Math.cosh(isometricOffset) - length * Math.sinh(isometricOffset)
     return applySeries(
       forwardCoefficients,
-      Math.atanh(Math.sin(lonOffsetRad) / Math.cosh(isometricLat)),
-      Math.atan2(Math.sinh(isometricLat), Math.cos(lonOffsetRad))
+      Math.asinh(sphereY / Math.sqrt(sphereX * sphereX + sphereZ * sphereZ)),
+      Math.atan2(sphereZ, sphereX)
     )
   }
 
-  function project(position) {
-    const { east, north } = projectUnscaled(position)
+  function project(normal) {
+    const { east, north } = projectUnscaled(normal)
     return {
       easting: meridianEasting + scaledRadiusM * east,
       northing: equatorNorthing + scaledRadiusM * north

@@ -2,6 +2,7 @@ import { clearAllData, deleteVisit, importVisits, saveVisit, selectVisits } from
 import {
   createIndexedVisit,
   createIndexedVisits,
+  listKeys,
   startPersistence,
   startPersistenceWith
 } from '../../../test/startPersistence'
@@ -91,5 +92,40 @@ describe.each([
     await session.persistence.flush()
 
     expect((await session.restartApp()).listVisitIds()).toEqual(['visit-9999'])
+  })
+})
+
+describe.each([
+  ['a page', storage => ({ unreadableKeys: listKeys(storage, 'visits') })],
+  ['the key listing', () => ({ shouldFailListing: true })]
+])('a backup imported while %s was unreadable', (_, getReadFaults) => {
+  const ORIGINAL = VISITS[0]
+  const COPY = { ...ORIGINAL, id: 'copy' }
+
+  async function restartAfterImport(visits) {
+    const session = await startPersistenceWith(saveVisit(ORIGINAL))
+    const faultySession = await session.restartApp(getReadFaults(session.storage))
+    await faultySession.dispatchActions(importVisits(visits))
+    return faultySession.restartApp()
+  }
+
+  it('adds only its new visits once reads succeed again', async () => {
+    const session = await restartAfterImport([COPY, OTHER_VISIT])
+
+    expect(session.listVisitIds()).toEqual(['visit-0', 'visit-9999'])
+  })
+
+  it('keeps a copy whose notes differ', async () => {
+    const session = await restartAfterImport([{ ...COPY, notes: '40 m' }])
+
+    expect(session.listVisitIds()).toEqual(['visit-0', 'copy'])
+  })
+
+  it('does not restore the copy after the original is deleted', async () => {
+    const session = await restartAfterImport([COPY])
+
+    await session.dispatchActions(deleteVisit(ORIGINAL))
+
+    expect((await session.restartApp()).listVisitIds()).toEqual([])
   })
 })

@@ -6,6 +6,8 @@ import { parseJson } from './json'
 export const PAGE_KIND = 'visits'
 export const MAX_PAGE_SIZE = 500
 export const EMPTY_PAGE_TEXT = '[]'
+// Marks the key of a page whose import could not check the whole log for duplicates.
+export const UNCHECKED_KEY_SUFFIX = ':unchecked'
 
 export function formatPage(page) {
   const lines = Array.from(page.visitsById.values(), visit => JSON.stringify(visit))
@@ -32,10 +34,38 @@ function parseVisits(text) {
   return { visits, isIntact: isArray && visits.length === candidates.length }
 }
 
+function listPageVisits(pages) {
+  return pages.flatMap(page => Array.from(page.visitsById.values()))
+}
+
+function isUncheckedPage(page) {
+  return page.key.includes(UNCHECKED_KEY_SUFFIX)
+}
+
+// An export has no ids, so an imported copy is recognised by its content.
+function getContentKey({ ref, at, type, notes }) {
+  return `${ref} ${at} ${type} ${notes}`
+}
+
+function removeImportedCopies(pages) {
+  const uncheckedPages = pages.filter(isUncheckedPage)
+  if (uncheckedPages.length === 0) return
+
+  const checkedPages = pages.filter(page => !isUncheckedPage(page))
+  const contentKeys = new Set(listPageVisits(checkedPages).map(getContentKey))
+  for (const page of uncheckedPages) {
+    page.visitsById.forEach(visit => {
+      if (!contentKeys.has(getContentKey(visit))) return
+      page.visitsById.delete(visit.id)
+      page.hasDuplicates = true
+    })
+  }
+}
+
 /** Returns the writable pages in `entries`, their visits, and the entries that are damaged. */
 export function parsePages(entries) {
   const keys = new Set(entries.map(entry => entry.key))
-  const allVisitsById = new Map()
+  const visitIds = new Set()
   const pages = []
   const damagedEntries = []
 
@@ -47,8 +77,8 @@ export function parsePages(entries) {
 
     const visitsById = new Map()
     for (const visit of visits) {
-      if (allVisitsById.has(visit.id)) continue
-      allVisitsById.set(visit.id, visit)
+      if (visitIds.has(visit.id)) continue
+      visitIds.add(visit.id)
       visitsById.set(visit.id, visit)
     }
     pages.push({
@@ -57,5 +87,6 @@ export function parsePages(entries) {
       hasDuplicates: visitsById.size < visits.length
     })
   }
-  return { pages, visits: Array.from(allVisitsById.values()), damagedEntries }
+  removeImportedCopies(pages)
+  return { pages, visits: listPageVisits(pages), damagedEntries }
 }

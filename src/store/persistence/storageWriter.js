@@ -6,7 +6,7 @@ import {
 } from '../storage'
 import { addImportedVisits } from '../visits'
 import { createKeyFactory, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from './keys'
-import { PAGE_KIND } from './pages'
+import { PAGE_KIND, UNCHECKED_KEY_SUFFIX } from './pages'
 import { createPageWriter } from './pageWriter'
 import { planReset } from './planReset'
 import { readKeyListing } from './readStoredData'
@@ -31,8 +31,8 @@ export function createStorageWriter({ store, storage, clock, storedData, default
   let pendingEntries = {}
   let obsoleteKeys = []
 
-  function createKey(kind) {
-    const key = createUniqueKey(kind)
+  function createKey(kind, suffix = '') {
+    const key = createUniqueKey(kind) + suffix
     knownKeys.add(key)
     return key
   }
@@ -106,7 +106,9 @@ export function createStorageWriter({ store, storage, clock, storedData, default
     const storedVisit = visits.find(visit => pageWriter.hasVisitId(visit.id))
     if (storedVisit) throw new RangeError(`visit.id must be new, received ${storedVisit.id}`)
 
-    const pages = chunks.map(chunk => ({ ...chunk, key: createKey(PAGE_KIND) }))
+    const { damagedEntries } = selectStorageHealth(store.getState())
+    const suffix = damagedEntries.some(({ text }) => text === null) ? UNCHECKED_KEY_SUFFIX : ''
+    const pages = chunks.map(chunk => ({ ...chunk, key: createKey(PAGE_KIND, suffix) }))
     await commitEntries(Object.fromEntries(pages.map(({ key, text }) => [key, text])))
     pages.forEach(({ key, visitsById }) => pageWriter.addStoredPage({ key, visitsById }))
     store.dispatch(addImportedVisits(visits))

@@ -3,13 +3,14 @@ import {
   dismissNewSquareAlert,
   selectPermissions,
   selectSettings,
+  selectStorageHealth,
   showNewSquareAlert
 } from '../store'
 import { formatAreaLabel } from './areaLabel'
 import { isRecent } from './fixes'
 import { tryServiceCall } from './tryServiceCall'
 
-export function createAlerts({ store, services: { clock, notifier } }) {
+export function createAlerts({ store, services: { clock, notifier } }, persistence) {
   let inAppAlertTimeMs = -Infinity
 
   /** Resolves to whether the notification was posted. */
@@ -27,19 +28,27 @@ export function createAlerts({ store, services: { clock, notifier } }) {
     )
   }
 
-  function alertNewSquare(square, isLogged) {
+  function formatNewSquareBody(square, isLogged) {
+    const area = formatAreaLabel(square)
+    if (!isLogged) return i18n.t('notifications.newSquare.notLogged', { area })
+    // With the screen locked, nothing else reports a failed write.
+    if (selectStorageHealth(store.getState()).hasUnsavedChanges)
+      return i18n.t('storage.writeFailed')
+    return i18n.t('notifications.newSquare.logged', { area })
+  }
+
+  async function alertNewSquare(square, isLogged) {
     const { ref, region, country } = square
     inAppAlertTimeMs = clock.getTimeMs()
     store.dispatch(showNewSquareAlert({ ref, region, country, isLogged }))
     if (!selectSettings(store.getState()).alertNotification) return
 
-    const area = formatAreaLabel(square)
-    postNotification({
+    // If the process died between a notification and its write, the square would alert again.
+    await persistence.flush()
+    await postNotification({
       id: `new-square-${ref}`,
       title: i18n.t('notifications.newSquare.title', { ref }),
-      body: isLogged
-        ? i18n.t('notifications.newSquare.logged', { area })
-        : i18n.t('notifications.newSquare.notLogged', { area })
+      body: formatNewSquareBody(square, isLogged)
     })
   }
 

@@ -47,6 +47,26 @@ describe('the new-square notification', () => {
     expect(notifier.alerts).toEqual([])
   })
 
+  it('waits for the write of its visit, so that a crash cannot repeat it', async () => {
+    const { location, notifier, storage } = await startRuntime({ isWatching: true })
+    storage.setMany = () => new Promise(() => {})
+
+    await location.emitFixes(COVENTRY, { durationSec: 20 })
+
+    expect(notifier.alerts).toEqual([])
+  })
+
+  it('says when the write of its visit failed', async () => {
+    const { location, notifier, storage } = await startRuntime({ isWatching: true })
+    storage.shouldFailWrites = true
+
+    await location.emitFixes(COVENTRY, { durationSec: 20 })
+
+    expect(notifier.alerts).toMatchObject([
+      { title: 'New square: SP37', body: expect.stringContaining('Couldn’t save') }
+    ])
+  })
+
   it('is not repeated for an unlogged square, even after a restart', async () => {
     const app = await enterCoventry({ settings: { autoLog: false } })
     await app.location.emitFixes(MERIDEN, { durationSec: 20 })

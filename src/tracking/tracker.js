@@ -21,7 +21,7 @@ import { createWidgetUpdater } from './widgetUpdater'
 export function createTracker({ store, services, persistence }) {
   const { appState, clock, watchNotification } = services
   const context = { store, services }
-  const alerts = createAlerts(context)
+  const alerts = createAlerts(context, persistence)
   const announcer = createCrossingAnnouncer(context)
   const watchController = createWatchController(context, handleFix)
   const widgetUpdater = createWidgetUpdater(context)

@@ -51,7 +51,8 @@ function removeVisit({ history, runtime: { store } }, index) {
 }
 
 function startImport({ clock, history, runtime }, refs) {
-  const visits = refs.map(ref => createVisit({ ref, at: clock.getTimeMs() - DAY_MS }))
+  const notes = `Import ${history.importedIdGroups.length}`
+  const visits = refs.map(ref => createVisit({ ref, at: clock.getTimeMs() - DAY_MS, notes }))
   history.importedIdGroups.push(visits.map(visit => visit.id))
   // Not awaited, so that later commands overlap a slow write. A failed write rejects.
   runtime.store.dispatch(importVisits(visits)).catch(() => {})

@@ -25,19 +25,20 @@ export function listLoggedSquares(visitsByRef) {
   return Object.keys(visitsByRef).map(ref => getLoggedSquare(visitsByRef[ref]))
 }
 
-// localeCompare on Hermes calls into the operating system for every comparison.
-function compareStrings(first, second) {
-  if (first === second) return 0
-  return first < second ? -1 : 1
-}
-
+// Each comparator uses `<` directly: sorting a full log calls it over 30,000 times, and
+// localeCompare on Hermes calls into the operating system.
 const COMPARATORS = {
-  newest: (first, second) =>
-    compareStrings(second.firstVisitAt, first.firstVisitAt) ||
-    compareStrings(first.ref, second.ref),
-  square: (first, second) => compareStrings(first.ref, second.ref),
-  region: (first, second) =>
-    compareStrings(first.region, second.region) || compareStrings(first.ref, second.ref)
+  newest(first, second) {
+    if (first.firstVisitAt > second.firstVisitAt) return -1
+    return first.firstVisitAt === second.firstVisitAt && first.ref < second.ref ? -1 : 1
+  },
+  square(first, second) {
+    return first.ref < second.ref ? -1 : 1
+  },
+  region(first, second) {
+    if (first.region < second.region) return -1
+    return first.region === second.region && first.ref < second.ref ? -1 : 1
+  }
 }
 
 export const SORT_ORDERS = Object.keys(COMPARATORS)
@@ -55,6 +56,6 @@ export function countSquaresByRegion(loggedSquares) {
   }
   return Array.from(squareCountByRegion, ([region, squareCount]) => ({ region, squareCount })).sort(
     (first, second) =>
-      second.squareCount - first.squareCount || compareStrings(first.region, second.region)
+      second.squareCount - first.squareCount || (first.region < second.region ? -1 : 1)
   )
 }

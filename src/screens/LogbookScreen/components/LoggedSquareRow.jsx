@@ -16,8 +16,6 @@ import { useSetting } from '../../hooks'
 
 const NO_BREAK_SPACE = '\u00A0'
 const ACTIVATED_ICON_SIZE = 20
-// Above this scale, 'Northamptonshire' breaks in the middle of the word.
-const MAX_FONT_SCALE = 1.5
 
 /** `currentDay` is the UTC day, for example '2027-01-06'. `onPress` receives the reference. */
 export const LoggedSquareRow = memo(function LoggedSquareRow({
@@ -65,7 +63,6 @@ export const LoggedSquareRow = memo(function LoggedSquareRow({
       title={region}
       description={joinDetails(squareLabel, date.replace(/ /g, NO_BREAK_SPACE))}
       trailing={indicators}
-      maxFontScale={MAX_FONT_SCALE}
       onPress={() => onPress(ref)}
     />
   )

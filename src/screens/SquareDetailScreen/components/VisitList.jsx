@@ -49,6 +49,8 @@ export function VisitList({ square, map, onOpenSquare }) {
       renderItem={renderVisit}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      // With no visits there is no row to focus, and a hardware keyboard could not scroll.
+      tabIndex={0}
     />
   )
 }

@@ -4,6 +4,7 @@ import { readRows, writeTable } from './files'
 import { createSquarePolygon } from './geometry'
 import { readLand } from './land'
 import { computeOffshoreZones } from './offshoreZones'
+import { removeSeawardExtensions } from './seawardExtensions'
 import { measureSquareAreas } from './squareAreas'
 
 // Returns { [ref]: { [region]: areaM2 } } for every square that contains land.
@@ -18,8 +19,8 @@ function measureRegionAreas(landParts) {
   return regionAreasByRef
 }
 
-function sortByArea(regionAreas) {
-  return Object.keys(regionAreas).sort((first, second) => regionAreas[second] - regionAreas[first])
+function sortByArea(regions, regionAreas = {}) {
+  return regions.sort((first, second) => (regionAreas[second] ?? 0) - (regionAreas[first] ?? 0))
 }
 
 function findNearestRegion(ref, landParts) {
@@ -36,15 +37,20 @@ function findNearestRegion(ref, landParts) {
 
 /** Writes the valid squares, and the zones that divide a square by country or offshore limit. */
 export function buildSquares(sourceDirectory) {
-  const landParts = readLand(sourceDirectory)
-  const countryByRegion = Object.fromEntries(landParts.map(part => [part.region, part.country]))
-  const regionAreasByRef = measureRegionAreas(landParts)
+  // A seaward extension places a border, but is not land when ranking regions or measuring offshore.
+  const regionParts = readLand(sourceDirectory)
+  const landParts = removeSeawardExtensions(regionParts, sourceDirectory)
+  const countryByRegion = Object.fromEntries(regionParts.map(part => [part.region, part.country]))
+  const regionAreasByRef = measureRegionAreas(regionParts)
+  const landAreasByRef = measureRegionAreas(landParts)
   const listedRefs = readRows(sourceDirectory, 'wab-squares-wavelog.csv').map(row => row.ref)
   const refs = Array.from(new Set([...Object.keys(regionAreasByRef), ...listedRefs])).sort()
 
   const squares = refs.map(ref => {
     const regionAreas = regionAreasByRef[ref]
-    const areas = regionAreas ? sortByArea(regionAreas) : [findNearestRegion(ref, landParts)]
+    const areas = regionAreas
+      ? sortByArea(Object.keys(regionAreas), landAreasByRef[ref])
+      : [findNearestRegion(ref, landParts)]
     const countries = Array.from(new Set(areas.map(region => countryByRegion[region])))
     return { ref, areas, countries, isDisputed: !regionAreas || !listedRefs.includes(ref) }
   })
@@ -59,6 +65,6 @@ export function buildSquares(sourceDirectory) {
   })
 
   const twoCountrySquares = squares.filter(square => square.countries.length === 2)
-  writeTable('countryZones.json', computeCountryZones(twoCountrySquares, landParts))
+  writeTable('countryZones.json', computeCountryZones(twoCountrySquares, regionParts))
   writeTable('offshoreZones.json', computeOffshoreZones(refs, landParts))
 }

@@ -35,6 +35,8 @@ describe('resolvePosition on land', () => {
     ['the Mull of Kintyre', 55.311, -5.79, 'NR50', 'Scotland', 'Argyll and Bute'],
     ['Ramsey', 54.321, -4.385, 'SC49', 'Isle of Man', 'Isle of Man'],
     ['Omagh', 54.6, -7.3, 'H47', 'Northern Ireland', 'County Tyrone'],
+    ['Clevedon Pill', 51.428, -2.872, 'ST37', 'England', 'Somerset'],
+    ['Steep Holm', 51.3395, -3.109, 'ST26', 'England', 'Somerset'],
     ['Rathlin', 55.298, -6.2, 'D15', 'Northern Ireland', 'County Antrim'],
     ['Gorey', 49.203, -2.025, 'WV75', 'Jersey', 'Jersey'],
     ['St Peter Port', 49.456, -2.54, 'WV37', 'Guernsey', 'Guernsey'],
@@ -119,6 +121,23 @@ describe('resolvePosition on water', () => {
     const position = getDestination(ROCKALL, { distanceM, bearingDeg: 90 })
 
     expect(resolvePosition(position)).toMatchObject({ ref: 'MC01', isOffshore })
+  })
+
+  it.each([
+    ['the Bristol Channel', 51.4, -3.02],
+    ['Tor Bay', 50.43, -3.495],
+    ['Aberdeen Bay', 57.16, -2.035],
+    ['Yell Sound', 60.62, -1.24]
+  ])('counts a county’s seaward extension in %s as offshore', (_name, lat, lon) => {
+    expect(resolvePosition({ lat, lon })).toMatchObject({ status: 'valid', isOffshore: true })
+  })
+
+  it.each([
+    ['the Prince of Wales Bridge', 51.5745, -2.7016],
+    ['the sands of Morecambe Bay', 54.1, -2.95],
+    ['Maplin Sands', 51.57, 0.93]
+  ])('does not count %s as offshore', (_name, lat, lon) => {
+    expect(resolvePosition({ lat, lon })).toMatchObject({ status: 'valid', isOffshore: false })
   })
 
   it('does not count the middle of an inland lough as offshore', () => {

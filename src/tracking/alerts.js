@@ -2,6 +2,7 @@ import { i18n } from '../i18n'
 import {
   dismissNewSquareAlert,
   selectPermissions,
+  selectResetCount,
   selectSettings,
   selectStorageHealth,
   showNewSquareAlert
@@ -43,8 +44,12 @@ export function createAlerts({ store, services: { clock, notifier } }, persisten
     store.dispatch(showNewSquareAlert({ ref, region, country, isLogged }))
     if (!selectSettings(store.getState()).alertNotification) return
 
+    const resetCount = selectResetCount(store.getState())
     // If the process died between a notification and its write, the square would alert again.
     await persistence.flush()
+    const wasLogCleared = selectResetCount(store.getState()) !== resetCount
+    if (wasLogCleared) return
+
     await postNotification({
       id: `new-square-${ref}`,
       title: i18n.t('notifications.newSquare.title', { ref }),

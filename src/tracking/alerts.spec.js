@@ -1,7 +1,7 @@
 import { COVENTRY, MERIDEN, NORTH_SEA } from '../../test/positions'
 import { restartRuntime, startRuntime } from '../../test/startRuntime'
 import { createVisit } from '../logbook'
-import { selectNewSquareAlert } from '../store'
+import { clearAllData, selectNewSquareAlert } from '../store'
 
 async function enterCoventry(options) {
   const app = await startRuntime({ isWatching: true, ...options })
@@ -65,6 +65,18 @@ describe('the new-square notification', () => {
     expect(notifier.alerts).toMatchObject([
       { title: 'New square: SP37', body: expect.stringContaining('Couldn’t save') }
     ])
+  })
+
+  it('is dropped when Clear all overtakes the write of its visit', async () => {
+    const { clock, location, notifier, store } = await startRuntime({ isWatching: true })
+    location.emitFix(COVENTRY)
+    await clock.advanceTime(20_000)
+
+    location.emitFix(COVENTRY)
+    store.dispatch(clearAllData())
+    await clock.advanceTime(0)
+
+    expect(notifier.alerts).toEqual([])
   })
 
   it('is not repeated for an unlogged square, even after a restart', async () => {

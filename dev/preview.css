@@ -34,6 +34,13 @@ body,
   display: flex;
 }
 
+/* On a phone, a covered screen keeps its layout. The stack's web version removes it, and a list
+   whose rows then measure 0 renders every one of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .preview {
   flex: 1;
   display: flex;

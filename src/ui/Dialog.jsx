@@ -1,12 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Dialog as PaperDialog, Portal, Text } from 'react-native-paper'
 
-import { SPACE, useStyles } from '../styles'
+import { SPACE } from '../styles'
 import { SecondaryText } from './SecondaryText'
 
 /** Shown while mounted. `body` is a paragraph, `children` span the full width, `actions` are Buttons. */
 export function Dialog({ title, body, actions, onDismiss, children }) {
-  const styles = useStyles(createStyles)
   return (
     <Portal>
       <PaperDialog visible onDismiss={onDismiss} style={styles.root}>
@@ -29,28 +28,23 @@ export function Dialog({ title, body, actions, onDismiss, children }) {
   )
 }
 
-function createStyles({ colors }) {
-  return StyleSheet.create({
-    root: {
-      width: '88%',
-      maxWidth: SPACE * 55,
-      maxHeight: '92%',
-      alignSelf: 'center',
-      marginHorizontal: 0,
-      marginVertical: 0,
-      borderWidth: 1,
-      borderColor: colors.outlineVariant,
-      backgroundColor: colors.background
-    },
-    content: { flexShrink: 1 },
-    text: { paddingHorizontal: SPACE * 3, paddingBottom: SPACE * 1.5 },
-    actions: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'flex-end',
-      columnGap: SPACE,
-      paddingHorizontal: SPACE * 2,
-      paddingVertical: SPACE * 1.5
-    }
-  })
-}
+const styles = StyleSheet.create({
+  root: {
+    width: '88%',
+    maxWidth: SPACE * 55,
+    maxHeight: '92%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0
+  },
+  content: { flexShrink: 1 },
+  text: { paddingHorizontal: SPACE * 3, paddingBottom: SPACE * 1.5 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE,
+    paddingHorizontal: SPACE * 2,
+    paddingVertical: SPACE * 1.5
+  }
+})

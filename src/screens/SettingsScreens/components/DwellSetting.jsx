@@ -55,6 +55,7 @@ function DwellDialog({ initialDwellSec, onClose }) {
         <TextField
           label={t('settings.dwellSec.field')}
           inputMode="numeric"
+          isInDialog
           selectTextOnFocus
           value={text}
           errorMessage={hasError ? t('settings.dwellSec.error', { max: MAX_DWELL_SEC }) : null}

@@ -1,7 +1,7 @@
-import { openTab } from '../pageActions.mjs'
+import { openMapTab } from '../openMapTab.mjs'
 
 async function openProgress(page, kindLabel) {
-  await openTab(page, 'Map')
+  await openMapTab(page)
   await page.getByRole('button', { name: /^Progress/ }).click()
   await page.getByRole('radio', { name: kindLabel }).click()
 }

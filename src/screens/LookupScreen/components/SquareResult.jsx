@@ -16,8 +16,9 @@ import { MatchMessage } from './MatchMessage'
 
 export function SquareResult({ match, hasMap, actions, onOpenSquare }) {
   const square = parseReference(match.ref)
+  // The result may hold no control, so tabIndex lets a hardware keyboard scroll it.
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag">
+    <ScreenScrollView keyboardDismissMode="on-drag" tabIndex={0}>
       {match.kind !== 'reference' && <MatchMessage match={match} />}
       <SquareHeading
         square={square}

@@ -1,4 +1,3 @@
-import { AppState, Platform } from 'react-native'
 import BackgroundFetch from 'react-native-background-fetch'
 
 import { createDeferred } from './deferred'
@@ -29,29 +28,15 @@ export function createBackgroundTaskService() {
   )
 
   return {
-    async register(callback) {
-      registration.resolve(callback)
-      // Android's configure() ends a running task, which in a headless start releases the wake lock
-      // before the callback has run. Android keeps the schedule from the last launch.
-      if (Platform.OS === 'android') await waitUntilActive()
-      try {
-        await BackgroundFetch.configure(FETCH_OPTIONS, runTask, finishTask)
-      } catch {
-        // iOS rejects while Background App Refresh is off. The location watch does not need it.
-      }
+    register: registration.resolve,
+
+    /** iOS rejects while Background App Refresh is off. The location watch does not need it. */
+    setScheduled(isScheduled) {
+      return isScheduled
+        ? BackgroundFetch.configure(FETCH_OPTIONS, runTask, finishTask)
+        : BackgroundFetch.stop()
     }
   }
-}
-
-async function waitUntilActive() {
-  if (AppState.currentState === 'active') return
-
-  const activation = createDeferred()
-  const subscription = AppState.addEventListener('change', state => {
-    if (state === 'active') activation.resolve()
-  })
-  await activation.promise
-  subscription.remove()
 }
 
 function finishTask(taskId) {

@@ -29,7 +29,9 @@ export function createNotifierService() {
         ios: { interruptionLevel: 'timeSensitive', ...soundOptions }
       })
       if (Platform.OS === 'android') await cancelOldestAlerts()
-    }
+    },
+
+    dismissAlert: id => notifee.cancelDisplayedNotification(id)
   }
 }
 

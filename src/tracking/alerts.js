@@ -1,15 +1,28 @@
 import { i18n } from '../i18n'
 import {
   dismissNewSquareAlert,
+  selectLive,
   selectPermissions,
   selectResetCount,
   selectSettings,
   selectStorageHealth,
+  setWatchStopReported,
   showNewSquareAlert
 } from '../store'
 import { formatAreaLabel } from './areaLabel'
 import { isRecent } from './fixes'
 import { tryServiceCall } from './tryServiceCall'
+
+const WATCH_STOPPED_ALERT_ID = 'watch-stopped'
+
+/** Removes "Watching has stopped" once it is no longer true, and lets the next stop be reported. */
+export function clearWatchStopReport() {
+  return (dispatch, getState, { notifier }) => {
+    if (!selectLive(getState()).hasReportedWatchStop) return
+    dispatch(setWatchStopReported(false))
+    tryServiceCall('notifier.dismissAlert', () => notifier.dismissAlert(WATCH_STOPPED_ALERT_ID))
+  }
+}
 
 export function createAlerts({ store, services: { clock, notifier } }, persistence) {
   let inAppAlertTimeMs = -Infinity
@@ -71,7 +84,7 @@ export function createAlerts({ store, services: { clock, notifier } }, persisten
     /** Posted even with alertNotification off, silently, because squares are being missed. */
     notifyWatchStopped() {
       return postNotification({
-        id: 'watch-stopped',
+        id: WATCH_STOPPED_ALERT_ID,
         title: i18n.t('notifications.watchStopped.title'),
         body: i18n.t('notifications.watchStopped.body')
       })

@@ -5,6 +5,7 @@ import {
   selectLive,
   setWatchStopReported
 } from '../store'
+import { clearWatchStopReport } from './alerts'
 import { getLiveReading } from './liveReading'
 
 /** The periodic background task. It can repair a watch that is still active, but not start one. */
@@ -19,7 +20,7 @@ export async function checkBackgroundWatch({ store, services }, { alerts, watchC
   if (!live.watching || selectIsForeground(state)) return
 
   if (watchController.isBackgroundWatchHealthy()) {
-    store.dispatch(setWatchStopReported(false))
+    store.dispatch(clearWatchStopReport())
     if (reading.status === 'nofix') watchController.restartWatch()
   } else if (!live.hasReportedWatchStop) {
     store.dispatch(setWatchStopReported(await alerts.notifyWatchStopped()))

@@ -106,6 +106,12 @@ describe('the background task, after process death', () => {
     expect(notifier.alerts).toMatchObject([STOPPED_ALERT])
   })
 
+  it('removes its notification when the watch resumes', async () => {
+    const { notifier } = await restartRuntime(await runHeadlessTask(await lockScreenDuringDwell()))
+
+    expect(notifier.dismissedIds).toEqual(['watch-stopped'])
+  })
+
   it('posts nothing when watching was off', async () => {
     const { notifier } = await runHeadlessTask(await lockScreenDuringDwell({ isWatching: false }))
 

@@ -9,6 +9,7 @@ import {
 } from '../store'
 import { createAlerts } from './alerts'
 import { checkBackgroundWatch } from './backgroundCheck'
+import { createBackgroundScheduler } from './backgroundScheduler'
 import { createCrossingAnnouncer } from './crossingAnnouncer'
 import { applyFix } from './crossingMachine'
 import { FIX_TIMEOUT_MS, isAccurateFix, resolveFix, shouldDiscardFix } from './fixes'
@@ -23,6 +24,7 @@ export function createTracker({ store, services, persistence }) {
   const context = { store, services }
   const alerts = createAlerts(context, persistence)
   const announcer = createCrossingAnnouncer(context)
+  const backgroundScheduler = createBackgroundScheduler(context)
   const watchController = createWatchController(context, handleFix)
   const widgetUpdater = createWidgetUpdater(context)
   const expiryTimeout = createTimeout(clock)
@@ -53,6 +55,7 @@ export function createTracker({ store, services, persistence }) {
 
   function handleStateChange() {
     watchController.handleStateChange()
+    backgroundScheduler.handleStateChange()
     widgetUpdater.handleStateChange()
     announcer.handleStateChange()
   }

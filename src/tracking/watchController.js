@@ -2,11 +2,10 @@ import {
   selectIsForeground,
   selectIsLocationDisabled,
   selectIsWatching,
-  selectLive,
   selectPermissions,
-  selectSettings,
-  setWatchStopReported
+  selectSettings
 } from '../store'
+import { clearWatchStopReport } from './alerts'
 import { createForegroundService } from './foregroundService'
 import { createLocationWatch } from './locationWatch'
 
@@ -45,11 +44,8 @@ export function createWatchController(context, onFix) {
     // Without permission no watch runs, so nothing else would end the report that location is off.
     if (!selectHasLocationPermission(state)) locationWatch.markLocationEnabled()
 
-    // Opening the app resumes the watch, so its next stop is reported too.
     const hasResumed = isBackgroundWatchActive && selectIsForeground(state)
-    if (hasResumed && selectLive(state).hasReportedWatchStop) {
-      store.dispatch(setWatchStopReported(false))
-    }
+    if (hasResumed) store.dispatch(clearWatchStopReport())
   }
 
   return {

@@ -82,6 +82,7 @@ export async function restartProcess(simulation) {
     !storage.shouldFailReads && !storage.shouldFailListing && storage.unreadableKeys.size === 0
   history.knownAlertRefs = new Set(canReadAllKeys ? history.storedAlertRefs : [])
   const notifier = {
+    async dismissAlert() {},
     async showAlert({ id }) {
       const ref = /^new-square-(\w+)$/.exec(id)?.[1]
       if (!ref || simulation.runtime?.services.notifier !== notifier) return

@@ -57,7 +57,12 @@ const IMPLEMENTATIONS = {
     setValues: async (databaseName, entries) =>
       entries.forEach(({ key, value }) => deviceState.storedValues.set(key, value))
   },
-  RNBackgroundFetch: { ...EVENT_EMITTER_METHODS, configure: resolveVoid, finish() {} },
+  RNBackgroundFetch: {
+    ...EVENT_EMITTER_METHODS,
+    configure: resolveVoid,
+    stop: resolveVoid,
+    finish() {}
+  },
   RNCClipboard: { ...EVENT_EMITTER_METHODS, setString() {} },
   RNCGeolocation: {
     ...EVENT_EMITTER_METHODS,

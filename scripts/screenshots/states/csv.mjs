@@ -70,7 +70,7 @@ export const STATES = [
   },
   {
     name: 'export-busy',
-    scenario: 'large-log',
+    scenario: 'sample-log',
     prepare: page => interruptExport(page, { shouldReject: false })
   },
   {
@@ -80,7 +80,7 @@ export const STATES = [
   },
   {
     name: 'export-done',
-    scenario: 'large-log',
+    scenario: 'sample-log',
     async prepare(page) {
       await openExport(page)
       await pressExport(page)

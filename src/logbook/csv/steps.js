@@ -1,8 +1,8 @@
 // Long CSV operations are generators that yield their progress (0 to 1) after each short step and
 // return their result. The same generator can then run synchronously or between UI frames.
 
-// Half of a 60 Hz frame, which leaves time for the step that is running and for a render.
-const CHUNK_DURATION_MS = 8
+// The rest of a 16 ms frame is for the step that is running, garbage collection and a render.
+const CHUNK_DURATION_MS = 5
 
 export function runSteps(steps) {
   let step = steps.next()

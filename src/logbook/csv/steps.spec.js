@@ -24,13 +24,13 @@ describe('runStepsInChunks', () => {
   })
 
   it.each([2, -2])(
-    'yields to the event loop every 8 ms when a step moves the clock by %i ms',
+    'yields to the event loop after 5 ms when a step moves the clock by %i ms',
     async stepDurationMs => {
       const { steps, clock } = createTimedSteps(stepDurationMs)
 
       await runStepsInChunks(steps, { clock })
 
-      expect(clock.startTimer).toHaveBeenCalledTimes(2)
+      expect(clock.startTimer).toHaveBeenCalledTimes(3)
     }
   )
 
@@ -40,7 +40,7 @@ describe('runStepsInChunks', () => {
 
     await runStepsInChunks(steps, { clock, onProgress })
 
-    expect(onProgress.mock.calls).toEqual([[0.4], [0.8]])
+    expect(onProgress.mock.calls).toEqual([[0.3], [0.6], [0.9]])
   })
 
   it('resolves to null once cancelled', async () => {

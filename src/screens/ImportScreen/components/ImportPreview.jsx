@@ -12,6 +12,8 @@ const SAMPLE_VISIT_COUNT = 5
 export function ImportPreview({ file, preview }) {
   return (
     <ScreenList
+      // No row takes focus, so a keyboard can scroll the list only if the list itself does.
+      tabIndex={0}
       data={preview.errors}
       keyExtractor={({ line }) => String(line)}
       renderItem={({ item }) => <RejectedRow line={item.line} message={item.message} />}

@@ -57,6 +57,13 @@ describePlatform('android', () => {
     expect((await showAlert()).android.pressAction.launchActivity).toBe('default')
   })
 
+  it('dismisses an alert by its id', async () => {
+    await createNotifierService().dismissAlert('watch-stopped')
+
+    const [cancelledIds] = NotifeeApiModule.cancelAllNotificationsWithIds.mock.lastCall
+    expect(cancelledIds).toEqual(['watch-stopped'])
+  })
+
   it('cancels the alerts that are older than the newest 20', async () => {
     NotifeeApiModule.getDisplayedNotifications.mockResolvedValue(createDisplayedAlerts(22))
 

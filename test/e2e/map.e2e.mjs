@@ -1,4 +1,3 @@
-import { openMapTab } from '../../scripts/screenshots/openMapTab.mjs'
 import { openScenario, openTab, pressButton } from '../../scripts/screenshots/pageActions.mjs'
 import { expect, test } from './fixtures.mjs'
 
@@ -12,7 +11,7 @@ function getMapLabel(page, text) {
 // Centres the Map tab on the fix in SY78, and returns that point of the page.
 async function openCentredMap(page) {
   await openScenario(page, 'empty')
-  await openMapTab(page)
+  await openTab(page, 'Map')
   await pressButton(page, 'Centre on me')
   await expect(getMapLabel(page, 'Dorchester')).toBeVisible()
   const { x, y, width, height } = await page.getByTestId('collection-map').boundingBox()
@@ -65,7 +64,7 @@ test('the redraw after a drag leaves the map where it was', async ({ page }) => 
 
 test('a double tap zooms in', async ({ page }) => {
   await openScenario(page, 'empty')
-  await openMapTab(page)
+  await openTab(page, 'Map')
 
   await page.getByRole('img', { name: /^Map of all/ }).dblclick({ delay: 40 })
 

@@ -1,10 +1,9 @@
-import { openMapTab } from '../openMapTab.mjs'
-import { pressButton } from '../pageActions.mjs'
+import { openTab, pressButton } from '../pageActions.mjs'
 
 const CAMERA_ANIMATION_MS = 600
 
 async function openMap(page, ...buttonNames) {
-  await openMapTab(page)
+  await openTab(page, 'Map')
   for (const buttonName of buttonNames) await pressButton(page, buttonName)
   await page.waitForTimeout(CAMERA_ANIMATION_MS)
 }

@@ -1,7 +1,7 @@
-import { openMapTab } from '../openMapTab.mjs'
+import { openTab } from '../pageActions.mjs'
 
 async function openProgress(page, kindLabel) {
-  await openMapTab(page)
+  await openTab(page, 'Map')
   await page.getByRole('button', { name: /^Progress/ }).click()
   await page.getByRole('radio', { name: kindLabel }).click()
 }

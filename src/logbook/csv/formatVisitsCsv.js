@@ -4,7 +4,17 @@ import { getRegion } from '../../geo'
 import { FORMULA_PATTERN } from './formulas'
 import { runSteps } from './steps'
 
-const HEADER = ['ref', 'region', 'date_utc', 'type', 'source', 'lat', 'lon', 'accuracy_m', 'notes']
+export const EXPORT_COLUMN_NAMES = [
+  'ref',
+  'region',
+  'date_utc',
+  'type',
+  'source',
+  'lat',
+  'lon',
+  'accuracy_m',
+  'notes'
+]
 const NEWLINE = '\r\n'
 const VISITS_PER_STEP = 100
 const SURROGATE_OR_REPLACEMENT_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF\uFFFD]/g
@@ -15,7 +25,7 @@ export function formatVisitsCsv(visits) {
 }
 
 export function* formatVisitsCsvInSteps(visits) {
-  const parts = [formatRows([HEADER])]
+  const parts = [formatRows([EXPORT_COLUMN_NAMES])]
   for (let startIndex = 0; startIndex < visits.length; startIndex += VISITS_PER_STEP) {
     yield startIndex / visits.length
     parts.push(formatRows(visits.slice(startIndex, startIndex + VISITS_PER_STEP).map(listCells)))

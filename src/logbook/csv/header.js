@@ -1,11 +1,14 @@
+import { i18n } from '../../i18n'
 import { CsvFileError, formatExcerpt } from './CsvError'
+import { EXPORT_COLUMN_NAMES } from './formatVisitsCsv'
 import { isBlankCell, isBlankRow, readRows } from './readRows'
 
-// The accepted names of each column, as normaliseName returns them. An earlier name wins.
+// The accepted names of each column, as normaliseName returns them. An earlier name wins: beside
+// 'Square', 'Ref' is a summit or a row number, and beside 'UTC', 'Time' is local time.
 const NAMES_BY_COLUMN = {
-  ref: ['ref', 'square', 'wabsquare', 'wab', 'reference'],
-  date: ['dateutc', 'date', 'datetimeutc', 'datetime'],
-  time: ['timeutc', 'time', 'timegmt', 'timez', 'utc', 'gmt'],
+  ref: ['wabsquare', 'wabref', 'square', 'wab', 'ref', 'reference'],
+  date: ['dateutc', 'dategmt', 'date', 'datetimeutc', 'datetime'],
+  time: ['timeutc', 'timegmt', 'timez', 'utc', 'gmt', 'time'],
   region: ['region', 'county'],
   country: ['country'],
   type: ['type'],
@@ -32,8 +35,9 @@ export function normaliseName(name) {
 /**
  * Finds the first row that names a square column and a date column, under whichever delimiter and
  * line ending give one. Titles and a `sep=` line above it are skipped. Returns
- * `{ dialect, line, names, indexByColumn, ignoredColumnNames, isPadded }`, or throws a CsvFileError.
- * `isPadded` means that the file has spaces after its delimiters.
+ * `{ dialect, line, names, keys, indexByColumn, isPadded, isExport }`, or throws a CsvFileError.
+ * `keys` are the normalised `names`. `isPadded` means that the file has spaces after its
+ * delimiters, and `isExport` that it has exactly the columns of an export.
  */
 export function* findHeaderInSteps(text) {
   const opening = text.slice(0, HEADER_SEARCH_LENGTH)
@@ -42,8 +46,8 @@ export function* findHeaderInSteps(text) {
   for (const dialect of DIALECTS) {
     for (const row of readRows(opening, dialect)) {
       const keys = row.cells.map(normaliseName)
-      const hasRef = findColumnIndex(keys, 'ref') !== -1
-      const hasDate = findColumnIndex(keys, 'date') !== -1
+      const hasRef = hasColumn(keys, 'ref')
+      const hasDate = hasColumn(keys, 'date')
       if (hasRef && hasDate && !hasUnsplitLines(row)) return createHeader(row, keys, dialect)
 
       if (hasDate) errorCode = 'noSquareColumn'
@@ -60,8 +64,34 @@ export function* findHeaderInSteps(text) {
 
 /** Excludes titles, blank rows and the header, which repeats where two files were joined. */
 export function isDataRow(row, header) {
-  const isHeader = header.names.every((name, index) => name === row.cells[index]?.trim())
+  const isHeader = header.keys.every((key, index) => key === normaliseName(row.cells[index] ?? ''))
   return row.line > header.line && !isHeader && !isBlankRow(row)
+}
+
+/** Refuses a data row that is a different header, since the rows below it would be misread. */
+export function assertNotSecondHeader({ cells, line }) {
+  const keys = cells.map(normaliseName)
+  if (hasColumn(keys, 'ref') && hasColumn(keys, 'date')) {
+    throw new CsvFileError('secondHeader', { line })
+  }
+}
+
+/** Lists the named columns that are not imported. */
+export function listIgnoredColumns({ names, indexByColumn }) {
+  const usedIndexes = Object.values(indexByColumn)
+  return names
+    .filter((name, index) => name !== '' && !usedIndexes.includes(index))
+    .map(formatExcerpt)
+}
+
+/** Lists the columns that have no name but have a value in this row. They are not imported. */
+export function listUnnamedColumns({ cells }, { names }) {
+  if (!names.includes('')) return []
+  return cells.flatMap((cell, index) =>
+    names[index] === '' && !isBlankCell(cell)
+      ? i18n.t('csvImport.preview.unnamedColumn', { number: index + 1 })
+      : []
+  )
 }
 
 // Split at LF, a file whose lines end in CR alone looks like one long row.
@@ -71,6 +101,10 @@ function hasUnsplitLines({ cells }) {
 
 function findColumnIndex(keys, column) {
   return keys.indexOf(NAMES_BY_COLUMN[column].find(name => keys.includes(name)))
+}
+
+function hasColumn(keys, column) {
+  return findColumnIndex(keys, column) !== -1
 }
 
 function createHeader({ cells, line }, keys, dialect) {
@@ -84,10 +118,7 @@ function createHeader({ cells, line }, keys, dialect) {
     indexByColumn[column] = index
   }
 
-  const usedIndexes = Object.values(indexByColumn)
-  const ignoredColumnNames = names
-    .filter((name, index) => !usedIndexes.includes(index) && !isBlankCell(name))
-    .map(formatExcerpt)
   const isPadded = cells.some(cell => cell.startsWith(' '))
-  return { dialect, line, names, indexByColumn, ignoredColumnNames, isPadded }
+  const isExport = names.join() === EXPORT_COLUMN_NAMES.join()
+  return { dialect, line, names, keys, indexByColumn, isPadded, isExport }
 }

@@ -32,7 +32,7 @@ const DATE_FORMATS = [
   { pattern: /^(19\d\d|20\d\d)(\d\d)(\d\d)/, order: [1, 2, 3] },
   { pattern: DAY_FIRST_PATTERN, order: [3, 2, 1] },
   {
-    pattern: /^(\d\d?)(?:st|nd|rd|th)?[-/.\s]*([a-z]{3,})[-/.,\s]*(\d{4}|\d\d)/i,
+    pattern: /^(\d\d?)(?:st|nd|rd|th)?(?: of)?[-/.\s]*([a-z]{3,})[-/.,\s]*(\d{4}|\d\d)/i,
     order: [3, 2, 1]
   },
   { pattern: /^([a-z]{3,})\.?\s+(\d\d?)(?:st|nd|rd|th)?,?\s+(\d{4})/i, order: [3, 1, 2] }

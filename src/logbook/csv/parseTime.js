@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../tools'
 import { CsvError } from './CsvError'
 
 // The groups are the clock reading, the first letter of AM or PM, and the time zone.
-const TIME_PATTERN = /^([\d:.,]+)\s*(?:([ap])\.?m\.?)?\s*(.*)$/
+const TIME_PATTERN = /^([\d:.,]+)\s*(?:([ap])\.?m\.?|hrs)?\s*(.*)$/
 // The groups are hours, minutes, seconds and the fraction of a second.
 const CLOCK_PATTERNS = [
   /^(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?$/,

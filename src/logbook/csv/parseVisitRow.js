@@ -1,12 +1,12 @@
 import { getCountryOfRegion, parseReference, resolvePosition } from '../../geo'
 import { formatCount } from '../../tools'
 import { createVisit, MAX_NOTES_LENGTH, VISIT_TYPES } from '../visit'
+import { assertWellFormedRow } from './assertWellFormedRow'
 import { CsvError } from './CsvError'
 import { unescapeFormula } from './formulas'
 import { normaliseName } from './header'
 import { parsePosition } from './parsePosition'
 import { parseVisitTime } from './parseVisitTime'
-import { isBlankCell } from './readRows'
 
 const TYPE_BY_NAME = new Map([
   ['', 'visited'],
@@ -41,12 +41,6 @@ export function parseVisitRow(row, header, nowMs) {
     ...position
   })
   return { visit, assumptions: country ? assumptions : [...assumptions, 'largestCountry'] }
-}
-
-function assertWellFormedRow({ cells, hasBrokenQuotes }, header) {
-  if (hasBrokenQuotes) throw new CsvError('brokenQuotes')
-  if (cells.some(cell => cell.includes('\uFFFD'))) throw new CsvError('undecodableRow')
-  if (!cells.slice(header.names.length).every(isBlankCell)) throw new CsvError('tooManyCells')
 }
 
 function parseSquare(cell) {

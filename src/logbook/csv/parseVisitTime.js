@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '../../tools'
+import { isIsoTime } from '../visit'
 import { CsvError } from './CsvError'
 import { parseDate } from './parseDate'
 import { parseTime } from './parseTime'
 
-// The phone that wrote the export may have a clock slightly ahead of this one's.
+// The device that wrote the file may have a clock slightly ahead of this one's.
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS
 // visit.at has a four-digit year, which an offset could otherwise overflow.
 const MAX_TIME_MS = Date.UTC(9999, 11, 31)
@@ -18,11 +19,14 @@ export function parseVisitTime(dateCell, timeCell, nowMs) {
   const date = parseDate(dateCell)
   const time = selectTime(date.timeText, timeCell)
   const timeMs = date.dayStartMs + (time?.sinceDayStartMs ?? 0)
-  if (timeMs > Math.min(nowMs + CLOCK_TOLERANCE_MS, MAX_TIME_MS)) {
+  const isFuture = timeMs > Math.min(nowMs + CLOCK_TOLERANCE_MS, MAX_TIME_MS)
+  // An export's own timestamps are restored even when the clock of either phone was wrong.
+  if (isFuture && !isIsoTime(dateCell)) {
     throw new CsvError('futureDate', { cell: `${dateCell} ${timeCell}`.trim() })
   }
 
   const assumptions = []
+  if (isFuture) assumptions.push('future')
   if (date.isDayFirst) assumptions.push('dayFirst')
   if (date.hasTwoDigitYear) assumptions.push('twoDigitYear')
   if (time === null) assumptions.push('midnight')

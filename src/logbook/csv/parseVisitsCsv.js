@@ -1,6 +1,12 @@
 import { CsvError, CsvFileError } from './CsvError'
 import { createDuplicateTest } from './duplicates'
-import { findHeaderInSteps, isDataRow } from './header'
+import {
+  assertNotSecondHeader,
+  findHeaderInSteps,
+  isDataRow,
+  listIgnoredColumns,
+  listUnnamedColumns
+} from './header'
 import { assertEstimatedRowCountInSteps, assertImportSize, assertRowCount } from './limits'
 import { isMonthFirstDate } from './parseDate'
 import { parseVisitRow } from './parseVisitRow'
@@ -11,7 +17,7 @@ import { runSteps } from './steps'
  * Reads the visits in CSV `text`. docs/csv.md gives the rules.
  *
  * @param {object} options.visitsByRef the log, for finding duplicates; empty by default
- * @param {number} options.nowMs a later row is rejected; by default, none is
+ * @param {number} options.nowMs the current time, for finding future dates; by default, none is
  * @returns {{
  *   visits: object[],
  *   errors: { line: ?number, code: string, message: string }[],
@@ -45,6 +51,7 @@ function* parseRowsInSteps(text, header, { visitsByRef, nowMs }) {
   const result = createResult()
   const isDuplicate = createDuplicateTest(visitsByRef)
   const assumptions = new Set()
+  const ignoredColumnNames = new Set(listIgnoredColumns(header))
   const refs = new Set()
   let rowCount = 0
 
@@ -52,6 +59,7 @@ function* parseRowsInSteps(text, header, { visitsByRef, nowMs }) {
     yield row.endOffset / text.length
     if (!isDataRow(row, header)) continue
     assertRowCount(++rowCount)
+    listUnnamedColumns(row, header).forEach(name => ignoredColumnNames.add(name))
 
     const { visit, error, assumptions: rowAssumptions } = tryParseRow(row, header, nowMs)
     rowAssumptions?.forEach(assumption => assumptions.add(assumption))
@@ -70,7 +78,7 @@ function* parseRowsInSteps(text, header, { visitsByRef, nowMs }) {
     ...result,
     squareCount: refs.size,
     assumptions: [...assumptions],
-    ignoredColumnNames: header.ignoredColumnNames
+    ignoredColumnNames: [...ignoredColumnNames]
   }
 }
 
@@ -92,7 +100,8 @@ function tryParseRow(row, header, nowMs) {
     return parseVisitRow(row, header, nowMs)
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
-    // A date that is valid only month first always fails above, so accepted rows need no check.
+    // A row with either fault always fails above, so accepted rows need no check.
+    assertNotSecondHeader(row)
     assertNotMonthFirst(row, header)
     return { error: describeError(error, row.line) }
   }

@@ -27,6 +27,15 @@ describe('the layout of a file', () => {
     ['a title', `My log; squares, dates\n\n${TEXT}`],
     ['a title with an unclosed quote', `"My log\n${TEXT}`],
     ['a repeated header', TEXT.replace('J37', `\uFEFF${HEADER}J37`)],
+    ['a repeated header in capitals', TEXT.replace('J37', `${HEADER.toUpperCase()}J37`)],
+    [
+      'a summit reference beside the square',
+      'Ref,Square,Date,Notes\nG/SP-001,SK12,2027-01-06 14:05,Windy\n,J37,2027-01-05 09:00,Wet'
+    ],
+    [
+      'local time beside UTC',
+      'Square,Date,Time,UTC,Notes\nSK12,6/1/27,15:05,14:05,Windy\nJ37,5/1/27,10:00,09:00,Wet'
+    ],
     ['other column names', TEXT.replace(HEADER, ' REF ,Date (UTC),comments\n')],
     [
       'reordered and extra columns',
@@ -84,10 +93,32 @@ describe('a rejected row', () => {
     expect(errors).toMatchObject([{ line: 2, code: 'tooManyCells' }])
   })
 
+  it('is one that ditto marks join to the next, naming both lines', () => {
+    const { errors } = parseVisitsCsv(`${HEADER}SK12,2027-01-06,"\nSK13,2027-01-06,"\n`)
+
+    expect(errors).toMatchObject([{ line: 2, message: expect.stringContaining('lines 2 to 3') }])
+  })
+
   it('is one dated after nowMs', () => {
     const { errors } = parseVisitsCsv(HEADER + GOOD_ROW, { nowMs: Date.UTC(2027, 0, 5) })
 
     expect(errors).toMatchObject([{ line: 2, code: 'futureDate' }])
+  })
+})
+
+describe('the last row of an export', () => {
+  const TEXT =
+    'ref,region,date_utc,type,source,lat,lon,accuracy_m,notes\r\n' +
+    'SY78,Dorset,2027-01-12T09:12:30.250Z,activated,auto,50.67,-2.318,6,'
+
+  it.each(['2027-01-1', '250Z,', '-2.3'])('is rejected when the file ends at %s', ending => {
+    const text = TEXT.slice(0, TEXT.indexOf(ending) + ending.length)
+
+    expect(parseVisitsCsv(text).errors).toMatchObject([{ line: 2, code: 'truncatedRow' }])
+  })
+
+  it('needs no line ending', () => {
+    expect(parseVisitsCsv(TEXT).visits).toMatchObject([{ ref: 'SY78', accuracyM: 6 }])
   })
 })
 
@@ -98,6 +129,7 @@ describe('a whole file', () => {
     ['has no square column', `Grid,Date\n${GOOD_ROW}`, 'noSquareColumn'],
     ['has no date column', `Square,When\n${GOOD_ROW}`, 'noDateColumn'],
     ['has two date columns', `Square,Date,date\n${GOOD_ROW}`, 'repeatedColumn'],
+    ['has a second, different header', `${HEADER}${GOOD_ROW}Square,Date,Type`, 'secondHeader'],
     ['is UTF-16', Buffer.from(`\uFEFF${HEADER}`, 'utf16le').toString('utf8'), 'notUtf8'],
     ['is a workbook', 'PK\x03\x04\x14\0\x06\0', 'notUtf8'],
     ['is over 25 MB', HEADER.padEnd(25_000_001), 'fileTooLarge'],
@@ -150,6 +182,12 @@ describe('the summary', () => {
     const text = 'Band,Square,Date,Comment,Notes,,'
 
     expect(parseVisitsCsv(text).ignoredColumnNames).toEqual(['Band', 'Comment'])
+  })
+
+  it('numbers a column that has values but no name', () => {
+    const text = 'Square,Date,,\nSK12,2027-01-06,,Windy'
+
+    expect(parseVisitsCsv(text).ignoredColumnNames).toEqual(['Column 4 (no name)'])
   })
 })
 

@@ -4,8 +4,9 @@ const BLOCK_LENGTH = 4096
 
 /**
  * Generates every row of `text`, blank ones included, as
- * `{ cells, line, endOffset, hasBrokenQuotes }`. `line` is the physical line on which the row
- * starts, counted from 1. Papa Parse gets a block of lines at a time, so no single call is long.
+ * `{ cells, line, endOffset, hasBrokenQuotes, hasLineEnding }`. `line` is the physical line on
+ * which the row starts, counted from 1. Papa Parse gets a block of lines at a time, so no single
+ * call is long.
  */
 export function* readRows(text, { delimiter, newline }) {
   let offset = 0
@@ -18,7 +19,13 @@ export function* readRows(text, { delimiter, newline }) {
     }
     for (const { cells, source, errorCode } of parseBlock(text, offset, { delimiter, newline })) {
       offset += source.length
-      yield { cells, line, endOffset: offset, hasBrokenQuotes: errorCode !== undefined }
+      yield {
+        cells,
+        line,
+        endOffset: offset,
+        hasBrokenQuotes: errorCode !== undefined,
+        hasLineEnding: source.endsWith(newline)
+      }
       line += source.match(/\r\n?|\n/g)?.length ?? 0
     }
   }

@@ -65,6 +65,20 @@ describe('export, then import', () => {
     expectRoundTrip(SQUARE_COUNTRIES.map(fields => createVisit({ ...fields, at: AT })))
   })
 
+  it('restores a visit that is in the future by the clock of the importing phone', () => {
+    const text = formatVisitsCsv([createVisit({ ref: 'SY78', country: 'England', at: AT })])
+
+    const { visits } = parseVisitsCsv(text, { nowMs: Date.UTC(2020, 0, 1) })
+
+    expect(visits).toMatchObject([{ at: '2027-01-06T14:05:00.000Z' }])
+  })
+
+  it('restores notes that contain a row of an export', () => {
+    const notes = `Copied:\nSK12,Staffordshire,${AT},visited,manual,,,,`
+
+    expectRoundTrip([createVisit({ ref: 'SY78', country: 'England', at: AT, notes })])
+  })
+
   it('restores two visits with the same square, time and type', () => {
     const fields = { ref: 'SY78', country: 'England', at: AT }
 

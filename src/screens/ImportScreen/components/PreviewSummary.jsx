@@ -7,6 +7,7 @@ import { Banner, ListRow, SecondaryText, SectionHeading, Totals } from '../../..
 import { FileRow } from './FileRow'
 
 const ICON_BY_ASSUMPTION = {
+  future: 'clock-alert-outline',
   dayFirst: 'calendar-today-outline',
   twoDigitYear: 'calendar-question-outline',
   utc: 'clock-outline',

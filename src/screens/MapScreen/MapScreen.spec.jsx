@@ -79,6 +79,20 @@ describe('the card of a tapped square', () => {
     expect(screen.getByText('Visited once')).toBeOnTheScreen()
   })
 
+  it.each([
+    ['moves the square up when it would cover it', 470, 446],
+    ['leaves the map still when it does not cover the square', 500, SP28_POINT.y]
+  ])('%s', async (description, height, expectedY) => {
+    await renderMapTab()
+    await tapMap(SP28_POINT)
+
+    fireLayout(screen.getByTestId('collection-map'), { ...SIZE, height })
+    await act(() => jest.advanceTimersByTimeAsync(500))
+    await tapMap({ x: SP28_POINT.x, y: expectedY })
+
+    expect(screen.getByRole('heading', { name: 'Sierra Papa Two Eight' })).toBeOnTheScreen()
+  })
+
   it('pins the square', async () => {
     await renderMapTab()
     await tapMap(SP28_POINT)

@@ -3,6 +3,8 @@
 // thread, and are not hoisted, so each comes after those that it calls.
 import { createView, isPointInView, locateSquare } from '../../geo/map'
 
+// Below 22, Android treats WorldFrame's matrix as singular (its scale cubed is under 0.00001) and
+// draws nothing.
 export const MIN_METRES_PER_DP = 32
 export const ZOOM_STEP = 2.5
 
@@ -14,6 +16,8 @@ const PAN_BOUNDS = { west: -310000, south: -110000, east: 800000, north: 1300000
 
 // Lets the outermost squares be moved out from under the controls.
 const PAN_MARGIN_DP = 120
+
+const UNCOVERED_SQUARE_MARGIN_DP = 24
 
 // The canvas is this much larger on each side, so that a short pan reveals a finished map.
 export const OVERSCAN_DP = 96
@@ -105,6 +109,13 @@ export function createCameraView(camera, size, marginDp = 0) {
     width: size.width + 2 * marginDp,
     height: size.height + 2 * marginDp
   })
+}
+
+/** Returns the camera that brings back a square which a loss of height hid, or else null. */
+export function uncoverSquare(camera, previousSize, size, ref) {
+  const point = locateSquare(createCameraView(camera, size), ref)
+  if (!isPointInView(previousSize, point) || isPointInView(size, point)) return null
+  return panCamera(camera, { x: 0, y: size.height - UNCOVERED_SQUARE_MARGIN_DP - point.y }, size)
 }
 
 /** Returns the point that the zoom buttons keep still: the selected square, if it is in view. */

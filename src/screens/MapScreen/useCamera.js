@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { createOverviewCamera, resizeCamera } from './camera'
+import { createOverviewCamera, resizeCamera, uncoverSquare } from './camera'
 
 const ANIMATION_DURATION_MS = 320
 
@@ -11,7 +11,7 @@ const ANIMATION_DURATION_MS = 320
  * `targetCamera` is where that movement will end. `settledCamera` is React state that follows them
  * once it has ended, so the map is redrawn once for each movement.
  */
-export function useCamera(size) {
+export function useCamera(size, selectedRef) {
   const [settledCamera, setSettledCamera] = useState(() => createOverviewCamera(size))
   const liveCamera = useSharedValue(settledCamera)
   const targetCamera = useSharedValue(settledCamera)
@@ -48,13 +48,16 @@ export function useCamera(size) {
   useEffect(() => {
     const previousSize = previousSizeRef.current
     previousSizeRef.current = size
-    // The square card changes only the height, which must not move the map under the finger.
-    if (size.width === previousSize.width) return
-
-    const camera = resizeCamera(targetCamera.get(), previousSize, size)
-    setCamera(camera)
-    setSettledCamera(camera)
-  }, [size, setCamera, targetCamera])
+    if (size.width !== previousSize.width) {
+      const camera = resizeCamera(targetCamera.get(), previousSize, size)
+      setCamera(camera)
+      setSettledCamera(camera)
+    } else if (selectedRef && size.height < previousSize.height) {
+      // The card takes some height, and moves the map only when it would cover its own square.
+      const camera = uncoverSquare(targetCamera.get(), previousSize, size, selectedRef)
+      if (camera) animateCamera(camera)
+    }
+  }, [size, selectedRef, setCamera, animateCamera, targetCamera])
 
   return { liveCamera, targetCamera, settledCamera, setCamera, animateCamera, settleCamera }
 }

@@ -35,7 +35,7 @@ export function CollectionMap(props) {
 function MapContent({ size, palette, visitsByRef, selectedRef, onSelectSquare }) {
   const { t } = useTranslation()
   const pinnedRef = useFocusedSelector(selectPinnedRef)
-  const cameraControl = useCamera(size)
+  const cameraControl = useCamera(size, selectedRef)
   const { liveCamera, settledCamera } = cameraControl
   const canvasSize = useCanvasSize(size)
   const view = useMemo(

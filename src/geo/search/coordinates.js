@@ -1,23 +1,35 @@
-// Labels, brackets and the symbols for degrees, minutes and seconds add nothing to the numbers.
-const IGNORED_PATTERN = /GEO:|LAT(?:ITUDE)?|LON(?:G(?:ITUDE)?)?|LNG|[()[\]@:=°º˚'‘’′"“”″]/g
+// Labels, brackets and the symbols for minutes and seconds add nothing to the numbers.
+const IGNORED_PATTERN = /GEO:|LAT(?:ITUDE)?|LON(?:G(?:ITUDE)?)?|LNG|[()[\]@:='‘’′"“”″]/g
+const DEGREE_SIGN_PATTERN = /[º˚]/g
 const MINUS_PATTERN = /[\u2010-\u2015\u2212]/g
 const DECIMAL_COMMAS_PATTERN = /^([^.,]*\d),(\d[^.]*[\s;][^.,]*\d),(\d[^.,]*)$/
 const TOKEN_PATTERN = /[+-]?[\d.]+|\S/g
 
+const NUMBER = '(?:\\d+\\.?\\d*|\\.\\d+)'
+const SEPARATOR = '(?:[,;/] )'
+
 // Degrees, then optionally minutes and seconds. Only the last of them can have a fraction.
-const ANGLE = '[+-]?(?:\\d+ ){0,2}(?:\\d+\\.?\\d*|\\.\\d+)'
-const PAIR_PATTERNS = [ANGLE, `${ANGLE} [NSEW]`, `[NSEW] ${ANGLE}`].map(
-  coordinate => new RegExp(`^(${coordinate}) (?:[,;/] )?(${coordinate})$`)
-)
-const PREFIX_PATTERN = /^(?:[NSEW] )?[\d+-][\d\s.,;/+\-NSEW]*$/
+const ANGLE = `[+-]?(?:${NUMBER}(?: °)?|\\d+ (?:° )?(?:\\d+ )?${NUMBER})`
+
+// Something must show where the longitude starts, or the minutes of a latitude could be read as it:
+// hemispheres, a separator, its sign, its degree sign, or there being only two plain numbers.
+const PAIR_PATTERNS = [
+  `(${ANGLE} [NSEW]) ${SEPARATOR}?(${ANGLE} [NSEW])`,
+  `([NSEW] ${ANGLE}) ${SEPARATOR}?([NSEW] ${ANGLE})`,
+  `(${ANGLE}) ${SEPARATOR}(${ANGLE})`,
+  `(${ANGLE}) (?=[+-]|${NUMBER} °)(${ANGLE})`,
+  `([+-]?${NUMBER}) (${NUMBER})`
+].map(source => new RegExp(`^${source}$`))
+const PREFIX_PATTERN = /^(?:[NSEW] )?[\d+-][\d\s.,;/+\-°NSEW]*$/
 
 const SUBDIVISION_COUNT = 60
 
-// Returns the numbers, hemispheres and separators of `text`, with one space between them.
+// Returns the numbers, degree signs, hemispheres and separators of `text`, one space apart.
 function normaliseTokens(text) {
   const plainText = text
     .toUpperCase()
     .replace(IGNORED_PATTERN, ' ')
+    .replace(DEGREE_SIGN_PATTERN, '°')
     .replace(MINUS_PATTERN, '-')
     .replace(DECIMAL_COMMAS_PATTERN, '$1.$2.$3')
   return (plainText.match(TOKEN_PATTERN) ?? []).join(' ')

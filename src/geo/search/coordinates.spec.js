@@ -11,6 +11,7 @@ describe('parseCoordinates', () => {
     '+52.4376\t−1.6478',
     '(52.4376, –1.6478)',
     '52.4376° N, 1.6478° W',
+    '52.4376º, -1.6478º',
     '52.4376n 1.6478w',
     'N52.4376 W1.6478',
     '1.6478W 52.4376N',
@@ -29,6 +30,10 @@ describe('parseCoordinates', () => {
     })
   })
 
+  it('starts the longitude at the second degree sign', () => {
+    expect(parseCoordinates("52°30' 1°3'")).toEqual({ lat: 52.5, lon: 1.05 })
+  })
+
   it('applies the sign of zero degrees to the minutes', () => {
     expect(parseCoordinates('51 30, -0 30')).toEqual({ lat: 51.5, lon: -0.5 })
   })
@@ -43,7 +48,10 @@ describe('parseCoordinates', () => {
     '52, 181',
     '52 60 N 1 38 W',
     '52.4.3, -1.6',
-    '52.4, -1.6, 120'
+    '52.4, -1.6, 120',
+    '52°2',
+    `52°26'1"`,
+    '52 26 1 2'
   ])('rejects %p', text => {
     expect(parseCoordinates(text)).toBeNull()
   })

@@ -10,6 +10,13 @@ function splitGridReference(text) {
   return letters ? { letters, digitGroups: match[2].match(/\d+/g) ?? [] } : null
 }
 
+// 'SP 890 0' is the start of 'SP 890 089' and not 'SP 89 00', and in 'SP 890 089 12' the last
+// group is no part of either half.
+function hasEqualHalves(digitGroups) {
+  if (digitGroups.length === 1) return digitGroups[0].length % 2 === 0
+  return digitGroups.length === 2 && digitGroups[0].length === digitGroups[1].length
+}
+
 // The first digit names the square. The rest name a cell in it, whose centre this measures.
 function getOffsetInSquareM(digits) {
   return Number(`0.${digits.slice(1)}5`) * SQUARE_SIZE_M
@@ -22,9 +29,7 @@ function getOffsetInSquareM(digits) {
 export function parseGridReference(text) {
   const { letters, digitGroups = [] } = splitGridReference(text) ?? {}
   const digits = digitGroups.join('')
-  if (digits.length < MIN_DIGIT_COUNT || digits.length % 2 !== 0) return null
-  // 'SP 890 0' is the start of 'SP 890 089', and not 'SP 89 00'.
-  if (digitGroups.length === 2 && digitGroups[0].length !== digitGroups[1].length) return null
+  if (digits.length < MIN_DIGIT_COUNT || !hasEqualHalves(digitGroups)) return null
 
   const eastDigits = digits.slice(0, digits.length / 2)
   const northDigits = digits.slice(digits.length / 2)

@@ -78,7 +78,7 @@ describe('searchSquares with a grid reference', () => {
     expect(searchRefs('NW 465 295')).toEqual(['J37'])
   })
 
-  it.each(['SP 890', 'SP89008', 'SP 890 0'])(
+  it.each(['SP 890', 'SP89008', 'SP 890 0', 'SP 890 089 12'])(
     'does not guess at the unequal halves of %p',
     query => {
       expect(searchSquares(query)).toEqual([])

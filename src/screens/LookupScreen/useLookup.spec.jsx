@@ -35,6 +35,14 @@ describe('suggestions', () => {
     expect(screen.getByText('Newport is in SJ71.')).toBeOnTheScreen()
   })
 
+  it('names the neighbouring square of a town on a grid line', async () => {
+    await renderLookup('carlisle')
+
+    await pressButton(/Carlisle, Cumbria/)
+
+    expect(screen.getByText('Carlisle is in NY35, and may reach into NY45.')).toBeOnTheScreen()
+  })
+
   it('returns to the list when the field is focused again', async () => {
     await renderLookup('newport')
     await pressButton(/Newport, Shropshire/)
@@ -98,6 +106,14 @@ describe('an empty query', () => {
     await pressButton('Sierra Papa Three Seven, Coventry')
 
     expect(screen.getByRole('heading', { name: 'Sierra Papa Three Seven' })).toBeOnTheScreen()
+  })
+
+  it('labels a square that has no town by the nearest one', async () => {
+    const { location } = await renderLookup('')
+
+    await location.emitFixes({ lat: 50.6695, lon: -2.3185 }, { durationSec: 1 })
+
+    expect(screen.getByText('6.3 km NE of Overcombe')).toBeOnTheScreen()
   })
 
   it('does not call an old fix the current position', async () => {

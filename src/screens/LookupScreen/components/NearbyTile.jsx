@@ -2,25 +2,25 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 
-import { getMainSettlement } from '../../../geo'
 import { getLogState } from '../../../logbook'
 import { selectSquareVisits } from '../../../store'
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../../styles'
-import { formatPhonetic } from '../../../tools'
+import { formatPhonetic, formatSquareLabel } from '../../../tools'
 import { Icon, VISIT_TYPE_ICONS } from '../../../ui'
-import { useFocusedSelector } from '../../hooks'
+import { useFocusedSelector, useSetting } from '../../hooks'
 
 const STATE_ICON_SIZE = 16
 
 export function NearbyTile({ square, isCentre, onPress }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const distanceUnit = useSetting('distanceUnit')
   const logState = getLogState(useFocusedSelector(state => selectSquareVisits(state, square.ref)))
   const isValid = square.status === 'valid'
   const isLogged = logState !== 'needed'
 
   const caption = isValid
-    ? (getMainSettlement(square.ref)?.name ?? square.region)
+    ? formatSquareLabel(square.ref, distanceUnit)
     : t(`common.status.${square.status}`)
   const spokenDetails = [
     formatPhonetic(square.ref),
@@ -51,7 +51,7 @@ export function NearbyTile({ square, isCentre, onPress }) {
         <Text variant="monoLarge" {...textProps}>
           {square.ref}
         </Text>
-        <Text variant="bodySmall" numberOfLines={2} {...textProps}>
+        <Text variant="bodySmall" numberOfLines={3} {...textProps}>
           {caption}
         </Text>
         {isLogged && (

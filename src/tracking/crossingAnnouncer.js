@@ -1,11 +1,13 @@
+import { isNearBoundary } from '../geo'
 import { i18n } from '../i18n'
-import { selectLive, selectPinnedRef, selectSettings } from '../store'
+import { selectLastAccurateFix, selectLive, selectPinnedRef, selectSettings } from '../store'
 import { formatPhonetic, MINUTE_MS } from '../tools'
 import { isRecent, resolveFix } from './fixes'
 import { tryServiceCall } from './tryServiceCall'
 
-// A return within RETURN_WINDOW_MS may be flapping along a grid line or border. It is deferred
-// until it has lasted RETURN_DELAY_MS, not dropped: the last square heard must be the right one.
+// A return within RETURN_WINDOW_MS, or one that is too close to call, may be flapping along a grid
+// line or border. It is deferred until it has lasted RETURN_DELAY_MS and is clear of the line, not
+// dropped: the last square heard must be the right one.
 const RETURN_WINDOW_MS = 5 * MINUTE_MS
 const RETURN_DELAY_MS = MINUTE_MS
 
@@ -41,6 +43,14 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
     tryServiceCall('speech.speakText', () => speech.speakText(text))
   }
 
+  function isPossibleFlap(nowMs) {
+    if (!exitTimesMsByZone.has(confirmedZone)) return false
+    return (
+      isRecent(exitTimesMsByZone.get(confirmedZone), nowMs, RETURN_WINDOW_MS) ||
+      isNearBoundary(selectLastAccurateFix(store.getState()))
+    )
+  }
+
   function resetHistory() {
     exitTimesMsByZone.clear()
     confirmedZone = null
@@ -58,8 +68,7 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
       deferred = null
       if (confirmedZone === spoken?.zone) return
 
-      const exitTimeMs = exitTimesMsByZone.get(confirmedZone) ?? -Infinity
-      if (isRecent(exitTimeMs, nowMs, RETURN_WINDOW_MS)) deferred = { crossing, sinceMs: nowMs }
+      if (isPossibleFlap(nowMs)) deferred = { crossing, sinceMs: nowMs }
       else speakCrossing(crossing)
     },
 
@@ -69,6 +78,7 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
       if (!watching || !selectSettings(state).speakCrossings || !lastAccurateFix) resetHistory()
       if (!deferred || getZone(resolveFix(lastAccurateFix)) !== confirmedZone) return
       if (isRecent(deferred.sinceMs, lastAccurateFix.receivedAtMs, RETURN_DELAY_MS)) return
+      if (isNearBoundary(lastAccurateFix)) return
 
       speakCrossing(deferred.crossing)
       deferred = null

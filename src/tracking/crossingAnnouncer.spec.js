@@ -9,8 +9,13 @@ import {
   SEDBURY
 } from '../../test/positions'
 import { startRuntime } from '../../test/startRuntime'
+import { unprojectFromGrid } from '../geo'
 import { createVisit } from '../logbook'
 import { pinSquare, setWatching } from '../store'
+
+// Each is 3 m from the line between the two squares.
+const EDGE_OF_SP28 = unprojectFromGrid('OSGB', { easting: 425000, northing: 280003 })
+const EDGE_OF_SP27 = unprojectFromGrid('OSGB', { easting: 425000, northing: 279997 })
 
 function startSpeaking({ settings, ...options } = {}) {
   return startRuntime({
@@ -94,6 +99,23 @@ describe('spoken crossings', () => {
     await visitPositions(location, Array(20).fill(sides).flat(), 15)
 
     expect(speech.spokenTexts).toHaveLength(2)
+  })
+
+  it('name each side once while a parked fix drifts slowly across a grid line', async () => {
+    const { location, speech } = await startSpeaking()
+
+    await visitPositions(location, Array(3).fill([EDGE_OF_SP28, EDGE_OF_SP27]).flat(), 360)
+
+    expect(speech.spokenTexts).toHaveLength(2)
+  })
+
+  it('name the square on moving clear of a grid line', async () => {
+    const { location, speech } = await startSpeaking()
+    await visitPositions(location, [EDGE_OF_SP28, EDGE_OF_SP27, EDGE_OF_SP28], 360)
+
+    await visitPositions(location, [MERIDEN], 1)
+
+    expect(speech.spokenTexts.slice(2)).toEqual(['Sierra Papa Two Eight.'])
   })
 
   it('name a square that was just left once the return has lasted a minute', async () => {

@@ -20,9 +20,17 @@ const NO_VISITS = {}
 /**
  * A fixed map that fills the size that `style` gives it, with `children` on top. It is centred on
  * the square `centreRef`, or else on the square that holds `centre`, which is
- * `{ system, easting, northing }`.
+ * `{ system, easting, northing }`. That square stays clear of the bottom `overlayHeight` dp.
  */
-export function GridMap({ centreRef, centre, isMuted = false, style, children, ...contentProps }) {
+export function GridMap({
+  centreRef,
+  centre,
+  isMuted = false,
+  overlayHeight,
+  style,
+  children,
+  ...contentProps
+}) {
   const { t } = useTranslation()
   const palette = useMapPalette(isMuted)
   const [size, handleLayout] = useLayoutSize()
@@ -30,8 +38,8 @@ export function GridMap({ centreRef, centre, isMuted = false, style, children, .
     centreRef ? getSquareOrigin(centreRef) : centre
   )
   const view = useMemo(
-    () => size && createGridMapView({ system, easting, northing }, size),
-    [system, easting, northing, size]
+    () => size && createGridMapView({ system, easting, northing }, size, overlayHeight),
+    [system, easting, northing, size, overlayHeight]
   )
   const label = centreRef
     ? t('map.aroundSquare', { ref: formatPhonetic(centreRef) })

@@ -6,9 +6,18 @@ const MIN_ROW_COUNT = 1.9
 const MIN_SQUARE_DP = 72
 const MAX_SQUARE_DP = 160
 
-/** Creates a view of `size` around `centre` that shows one square and part of each neighbour. */
-export function createGridMapView(centre, { width, height }) {
-  const fittedSquareDp = Math.min(width / MIN_COLUMN_COUNT, height / MIN_ROW_COUNT, MAX_SQUARE_DP)
+/**
+ * Creates a view of `size` that shows the square at `centre` and part of each neighbour, above an
+ * overlay that covers the bottom `overlayHeight` dp.
+ */
+export function createGridMapView(centre, { width, height }, overlayHeight = 0) {
+  const clearHeight = height - overlayHeight
+  const fittedSquareDp = Math.min(
+    width / MIN_COLUMN_COUNT,
+    clearHeight / MIN_ROW_COUNT,
+    MAX_SQUARE_DP
+  )
   const metresPerDp = SQUARE_SIZE_M / Math.max(Math.round(fittedSquareDp), MIN_SQUARE_DP)
-  return createView({ centre, metresPerDp, width, height, isStatic: true })
+  const northing = centre.northing - (overlayHeight / 2) * metresPerDp
+  return createView({ centre: { ...centre, northing }, metresPerDp, width, height, isStatic: true })
 }

@@ -65,6 +65,12 @@ export function createPageWriter({ pages: storedPages = [], visitsByRef = {}, cr
     return Object.fromEntries(entries)
   }
 
+  /** `importedPages` are already stored, and are all that `state` has gained since collectChanges. */
+  function addImportedPages(importedPages, state) {
+    importedPages.forEach(({ key, visitsById }) => addStoredPage({ key, visitsById }))
+    previousVisitsByRef = selectVisitsByRef(state)
+  }
+
   storedPages.forEach(addStoredPage)
-  return { addStoredPage, collectChanges, hasVisitId: id => pagesByVisitId.has(id) }
+  return { addImportedPages, collectChanges, hasVisitId: id => pagesByVisitId.has(id) }
 }

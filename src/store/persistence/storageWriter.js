@@ -110,10 +110,11 @@ export function createStorageWriter({ store, storage, clock, storedData, default
     const suffix = damagedEntries.some(({ text }) => text === null) ? UNCHECKED_KEY_SUFFIX : ''
     const pages = chunks.map(chunk => ({ ...chunk, key: createKey(PAGE_KIND, suffix) }))
     await commitEntries(Object.fromEntries(pages.map(({ key, text }) => [key, text])))
-    pages.forEach(({ key, visitsById }) => pageWriter.addStoredPage({ key, visitsById }))
-    store.dispatch(addImportedVisits(visits))
-    // pageWriter can detect the deletion of a visit only after it has seen the visit in a state.
+
+    // Collects any edits made during the write, so that the import is the only change after this.
     Object.assign(pendingEntries, pageWriter.collectChanges(store.getState()))
+    store.dispatch(addImportedVisits(visits))
+    pageWriter.addImportedPages(pages, store.getState())
   }
 
   return { writeChanges, writeImport }

@@ -13,6 +13,7 @@ import { LoadingScreen } from './screens/LoadingScreen/LoadingScreen'
 import { RootNavigator } from './screens/RootNavigator'
 import { selectIsLoaded } from './store'
 import { THEMES } from './styles'
+import { DialogHost } from './ui'
 
 export function App({ runtime }) {
   return (
@@ -46,7 +47,7 @@ function ThemedApp() {
       <StatusBar barStyle="light-content" />
       <PaperProvider theme={theme}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
-          {isLoaded ? <RootNavigator /> : <LoadingScreen />}
+          <DialogHost>{isLoaded ? <RootNavigator /> : <LoadingScreen />}</DialogHost>
         </ErrorBoundary>
       </PaperProvider>
     </KeyboardAvoidingView>

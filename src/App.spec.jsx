@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
 
 import { openTab, pressButton, renderApp } from '../test/renderApp'
 import { pinSquare, unpinSquare } from './store'
@@ -12,6 +13,15 @@ describe('App', () => {
     await act(async () => links.emitOpenLive())
 
     expect(screen.getByRole('tab', { name: 'Live' })).toBeSelected()
+  })
+
+  it('closes the keyboard when another screen opens', async () => {
+    await renderApp()
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+
+    await pressButton('Settings')
+
+    expect(dismissKeyboard).toHaveBeenCalled()
   })
 
   it('recovers from a rendering error with Try again', async () => {

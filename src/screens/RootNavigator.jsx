@@ -5,11 +5,13 @@ import {
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useMemo } from 'react'
+import { Keyboard } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
+import { DoubleTapGuard } from '../ui'
 import { NewSquareAlert } from './components/NewSquareAlert'
-import { FirstRunScreen } from './FirstRunScreen/FirstRunScreen'
 import { ExportScreen } from './ExportScreen/ExportScreen'
+import { FirstRunScreen } from './FirstRunScreen/FirstRunScreen'
 import { HomeScreen } from './HomeScreen/HomeScreen'
 import { useServices, useSetting } from './hooks'
 import { ImportScreen } from './ImportScreen/ImportScreen'
@@ -27,6 +29,8 @@ const Stack = createNativeStackNavigator()
 
 // iOS presents a native modal outside the root view, above the dialogs and the keyboard avoidance.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
+// A covered screen stays mounted, so its field would keep the keyboard open.
+const SCREEN_LISTENERS = { focus: () => Keyboard.dismiss() }
 
 export function RootNavigator() {
   const { links } = useServices()
@@ -42,7 +46,11 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={renderStackLayout}
+        screenListeners={SCREEN_LISTENERS}
+        screenOptions={{ headerShown: false }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Home" component={HomeScreen} />
@@ -64,6 +72,10 @@ export function RootNavigator() {
       <NewSquareAlert />
     </NavigationContainer>
   )
+}
+
+function renderStackLayout({ state, children }) {
+  return <DoubleTapGuard contentKey={state.routes[state.index].key}>{children}</DoubleTapGuard>
 }
 
 function createNavigationTheme({ colors, dark }) {

@@ -1,5 +1,9 @@
 import { openSquareDetail } from '../../scripts/screenshots/logbookActions.mjs'
-import { openScenario, pressButton } from '../../scripts/screenshots/pageActions.mjs'
+import {
+  openScenario,
+  pressButton,
+  waitForAnimations
+} from '../../scripts/screenshots/pageActions.mjs'
 import { expect, test } from './fixtures.mjs'
 
 // The local date is 1 April in Auckland and London, and 31 March in Los Angeles.
@@ -14,6 +18,8 @@ async function openNewVisitForm(page) {
 
 // The clock face handles the pointer itself, and its numbers ignore it.
 async function pressClockNumber(page, text) {
+  // A dialog ignores a tap that follows the one that opened it too closely.
+  await waitForAnimations(page)
   const { x, y, width, height } = await page
     .getByRole('dialog')
     .getByText(text, { exact: true })

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
+import { DoubleTapGuard } from '../../ui'
 import { PermissionStep } from './components/PermissionStep'
 import { StepIndicator } from './components/StepIndicator'
 import { WatchStep } from './components/WatchStep'
@@ -20,14 +21,19 @@ export function FirstRunScreen() {
   }, [stepIndex])
 
   const permissionName = PERMISSION_NAMES[stepIndex]
-  if (!permissionName) return <WatchStep />
   return (
-    <PermissionStep
-      key={permissionName}
-      name={permissionName}
-      onDone={() => setStepIndex(stepIndex + 1)}
-    >
-      <StepIndicator stepIndex={stepIndex} stepCount={PERMISSION_NAMES.length} />
-    </PermissionStep>
+    <DoubleTapGuard contentKey={stepIndex}>
+      {permissionName ? (
+        <PermissionStep
+          key={permissionName}
+          name={permissionName}
+          onDone={() => setStepIndex(stepIndex + 1)}
+        >
+          <StepIndicator stepIndex={stepIndex} stepCount={PERMISSION_NAMES.length} />
+        </PermissionStep>
+      ) : (
+        <WatchStep />
+      )}
+    </DoubleTapGuard>
   )
 }

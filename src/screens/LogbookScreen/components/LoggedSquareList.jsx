@@ -44,13 +44,7 @@ export function LoggedSquareList({ loggedSquares }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false })
   }, [appliedFilter, sortOrder])
 
-  const openSquare = useCallback(
-    ref => {
-      Keyboard.dismiss()
-      navigation.navigate('SquareDetail', { ref })
-    },
-    [navigation]
-  )
+  const openSquare = useCallback(ref => navigation.navigate('SquareDetail', { ref }), [navigation])
   const selectRegion = useCallback(region => setFilter(({ query }) => ({ query, region })), [])
   const renderRow = useCallback(
     ({ item }) => (

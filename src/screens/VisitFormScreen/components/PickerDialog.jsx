@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native'
-import { Modal, Portal, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 import { enGB, registerTranslation } from 'react-native-paper-dates'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { MAX_BAR_FONT_SCALE, SPACE, useStyles } from '../../../styles'
-import { useIsLandscape } from '../../../ui'
+import { MAX_BAR_FONT_SCALE, SPACE } from '../../../styles'
+import { DIALOG_MARGIN, DialogFrame, useIsLandscape } from '../../../ui'
 
 export const PICKER_LOCALE = 'en-GB'
 registerTranslation(PICKER_LOCALE, enGB)
 
-const MARGIN = SPACE
 const PADDING = SPACE
 const TITLE_HEIGHT = SPACE * 6
 const ACTIONS_HEIGHT = SPACE * 6
@@ -20,7 +19,6 @@ const SIDEBAR_WIDTH = SPACE * 23
  * The library's own modals clip the calendar in landscape, and overflow a 320 dp screen.
  */
 export function PickerDialog({ title, size, actions, onDismiss, children }) {
-  const styles = useStyles(createStyles)
   const isLandscape = useIsLandscape()
   const scale = usePickerScale(size, isLandscape)
   const scaledSize = { width: size.width * scale, height: size.height * scale }
@@ -37,27 +35,27 @@ export function PickerDialog({ title, size, actions, onDismiss, children }) {
   )
   const actionRow = <View style={styles.actions}>{actions}</View>
   return (
-    <Portal>
-      <Modal visible onDismiss={onDismiss} contentContainerStyle={styles.root}>
-        <View role="dialog" aria-label={title} style={isLandscape && styles.row}>
-          <View style={isLandscape && styles.sidebar}>
-            {heading}
-            {isLandscape && actionRow}
-          </View>
-          <View style={[styles.picker, scaledSize]}>
-            <View style={[size, { transform: [{ scale }] }]}>{children}</View>
-          </View>
-          {!isLandscape && actionRow}
-        </View>
-      </Modal>
-    </Portal>
+    <DialogFrame
+      title={title}
+      onDismiss={onDismiss}
+      style={[styles.root, isLandscape && styles.row]}
+    >
+      <View style={isLandscape && styles.sidebar}>
+        {heading}
+        {isLandscape && actionRow}
+      </View>
+      <View style={[styles.picker, scaledSize]}>
+        <View style={[size, { transform: [{ scale }] }]}>{children}</View>
+      </View>
+      {!isLandscape && actionRow}
+    </DialogFrame>
   )
 }
 
 function usePickerScale(size, isLandscape) {
   const frame = useSafeAreaFrame()
   const insets = useSafeAreaInsets()
-  const spacing = 2 * (MARGIN + PADDING)
+  const spacing = 2 * (DIALOG_MARGIN + PADDING)
   const usedWidth = insets.left + insets.right + spacing + (isLandscape ? SIDEBAR_WIDTH : 0)
   const usedHeight =
     insets.top + insets.bottom + spacing + (isLandscape ? 0 : TITLE_HEIGHT + ACTIONS_HEIGHT)
@@ -68,24 +66,17 @@ function usePickerScale(size, isLandscape) {
   )
 }
 
-function createStyles({ colors }) {
-  return StyleSheet.create({
-    root: {
-      alignSelf: 'center',
-      padding: PADDING,
-      borderRadius: SPACE * 3.5,
-      backgroundColor: colors.card
-    },
-    row: { flexDirection: 'row' },
-    sidebar: { width: SIDEBAR_WIDTH, justifyContent: 'space-between' },
-    title: { minHeight: TITLE_HEIGHT, paddingHorizontal: SPACE * 2, paddingTop: SPACE * 1.5 },
-    picker: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-    actions: {
-      minHeight: ACTIONS_HEIGHT,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'flex-end',
-      paddingHorizontal: SPACE
-    }
-  })
-}
+const styles = StyleSheet.create({
+  root: { padding: PADDING },
+  row: { flexDirection: 'row' },
+  sidebar: { width: SIDEBAR_WIDTH, justifyContent: 'space-between' },
+  title: { minHeight: TITLE_HEIGHT, paddingHorizontal: SPACE * 2, paddingTop: SPACE * 1.5 },
+  picker: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  actions: {
+    minHeight: ACTIONS_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACE
+  }
+})

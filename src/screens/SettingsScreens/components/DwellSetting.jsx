@@ -57,7 +57,7 @@ function DwellDialog({ initialDwellSec, onClose }) {
           inputMode="numeric"
           isInDialog
           selectTextOnFocus
-          value={text}
+          defaultValue={String(initialDwellSec)}
           errorMessage={hasError ? t('settings.dwellSec.error', { max: MAX_DWELL_SEC }) : null}
           onChangeText={setText}
           onSubmitEditing={saveDwell}

@@ -73,7 +73,8 @@ function ClockDialog({ initialTime, onSwitchInput, onConfirm, onDismiss }) {
 // The library's own text inputs have no accessible names, and have to be cleared digit by digit.
 function TypedTimeDialog({ initialTime, onSwitchInput, onConfirm, onDismiss }) {
   const { t } = useTranslation()
-  const [text, setText] = useState(initialTime.replace(':', ''))
+  const initialText = initialTime.replace(':', '')
+  const [text, setText] = useState(initialText)
   const [isSubmitted, setIsSubmitted] = useState(false)
   const time = parseTypedTime(text)
 
@@ -100,7 +101,7 @@ function TypedTimeDialog({ initialTime, onSwitchInput, onConfirm, onDismiss }) {
           autoFocus
           selectTextOnFocus
           inputMode="numeric"
-          value={text}
+          defaultValue={initialText}
           errorMessage={isSubmitted && !time && t('visitForm.typedTimeInvalid')}
           onChangeText={setText}
           onSubmitEditing={submitText}

@@ -80,6 +80,14 @@ describe('a new visit', () => {
     expect(screen.getByRole('heading', { name: '1 visit' })).toBeOnTheScreen()
   })
 
+  it('is not covered by the toast of the previous screen', async () => {
+    await renderForm('SY78', 'Pin to Live')
+
+    await pressButton('Add visit')
+
+    expect(screen.queryByText('SY78 pinned to Live')).toBeNull()
+  })
+
   it('offers no country choice in a one-country square', async () => {
     await renderNewForm()
 
@@ -210,6 +218,16 @@ describe('closing', () => {
     await pressButton('Keep editing')
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('40 m net')
+  })
+
+  it('asks before a notification replaces the changes with Live', async () => {
+    const { links } = await renderNewForm()
+    enterNotes('40 m net')
+    await act(async () => links.emitOpenLive())
+
+    await pressButton('Discard')
+
+    expect(screen.getByRole('tab', { name: 'Live' })).toBeSelected()
   })
 
   it('saves nothing on Discard', async () => {

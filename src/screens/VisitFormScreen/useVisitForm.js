@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useStore } from 'react-redux'
 
 import {
   applyVisitDraft,
@@ -10,7 +10,7 @@ import {
   findInvalidDraftField,
   hasDraftChanges
 } from '../../logbook'
-import { deleteVisit, dismissToast, saveVisit, showToast } from '../../store'
+import { deleteVisit, dismissToast, saveVisit, selectToast, showToast } from '../../store'
 import { SECOND_MS } from '../../tools'
 import { useCurrentTimeMs } from '../hooks'
 
@@ -21,6 +21,7 @@ const VALIDATION_INTERVAL_MS = 5 * SECOND_MS
 export function useVisitForm(visit, isNew) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const store = useStore()
   const navigation = useNavigation()
   const nowMs = useCurrentTimeMs(VALIDATION_INTERVAL_MS)
   const [draft, setDraft] = useState(() => createVisitDraft(visit))
@@ -29,8 +30,9 @@ export function useVisitForm(visit, isNew) {
 
   useEffect(() => {
     // The previous screen's toast would cover the notes, and its action refers to another visit.
-    dispatch(dismissToast())
-  }, [dispatch])
+    const toast = selectToast(store.getState())
+    if (toast) dispatch(dismissToast(toast.id))
+  }, [dispatch, store])
 
   usePreventRemove(!isClosing && hasDraftChanges(visit, draft), ({ data }) => {
     Keyboard.dismiss()
@@ -44,7 +46,6 @@ export function useVisitForm(visit, isNew) {
 
   function commitAndClose(action, toast) {
     if (isClosing) return
-    Keyboard.dismiss()
     dispatch(action)
     dispatch(showToast(toast))
     setIsClosing(true)

@@ -1,4 +1,5 @@
 const ANIMATION_DURATION_MS = 450
+const KEYBOARD_HEIGHT_FRACTION = 0.5
 
 export function waitForAnimations(page) {
   return page.waitForTimeout(ANIMATION_DURATION_MS)
@@ -6,6 +7,13 @@ export function waitForAnimations(page) {
 
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click()
+}
+
+/** A browser has no on-screen keyboard, so the app is given the height that one would leave. */
+export async function openKeyboard(page, fieldName) {
+  await page.getByRole('textbox', { name: fieldName }).focus()
+  const { height } = page.viewportSize()
+  await page.addStyleTag({ content: `#root { height: ${height * KEYBOARD_HEIGHT_FRACTION}px }` })
 }
 
 function isUnderIndicator(tabElement) {

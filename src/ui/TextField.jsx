@@ -44,7 +44,6 @@ export function TextField({
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          disableFullscreenUI
           textAlignVertical="top"
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}

@@ -1,4 +1,4 @@
-import { pressButton } from '../pageActions.mjs'
+import { openKeyboard, pressButton } from '../pageActions.mjs'
 
 function createState(name, scenario, rowName, prepareFurther) {
   async function prepare(page) {
@@ -27,6 +27,12 @@ export const STATES = [
   createState('settings-summary-unknown', 'empty', /^Summary/, page =>
     page.getByRole('textbox', { name: 'Template' }).fill('{call}/P in {ref} {country}, {locator}')
   ),
+  {
+    ...createState('settings-summary-keyboard', 'empty', /^Summary/, page =>
+      openKeyboard(page, 'Template')
+    ),
+    hasAllLayouts: true
+  },
   createState('settings-permissions', 'approximate', /^Permissions/),
   { ...createState('settings-about', 'empty', /^About/), hasAllLayouts: true }
 ]

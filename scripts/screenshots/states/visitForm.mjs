@@ -1,7 +1,5 @@
 import { openSquareDetail } from '../logbookActions.mjs'
-import { pressButton } from '../pageActions.mjs'
-
-const KEYBOARD_HEIGHT_FRACTION = 0.5
+import { openKeyboard, pressButton } from '../pageActions.mjs'
 
 function openDatePicker(page) {
   return page.getByRole('button', { name: 'Date (UTC)' }).click()
@@ -26,13 +24,6 @@ async function enterTime(page, text) {
   await pressButton(page, 'OK')
 }
 
-// A browser has no on-screen keyboard, so the app is given the height that one would leave.
-async function openKeyboard(page) {
-  await page.getByRole('textbox', { name: 'Notes' }).focus()
-  const { height } = page.viewportSize()
-  await page.addStyleTag({ content: `#root { height: ${height * KEYBOARD_HEIGHT_FRACTION}px }` })
-}
-
 async function closeWithChanges(page) {
   await page.getByRole('radio', { name: 'Worked from' }).click()
   await pressButton(page, 'Close')
@@ -42,7 +33,7 @@ export const STATES = [
   { name: 'edit', hasAllLayouts: true },
   { name: 'new', ref: 'TA04', buttonName: 'Add visit' },
   { name: 'long-note', ref: 'NX48', buttonName: /^Worked from/ },
-  { name: 'keyboard', finish: openKeyboard, hasAllLayouts: true },
+  { name: 'keyboard', finish: page => openKeyboard(page, 'Notes'), hasAllLayouts: true },
   { name: 'date-picker', finish: openDatePicker, hasAllLayouts: true },
   { name: 'year-picker', finish: openYearPicker },
   { name: 'time-picker', finish: openTimePicker, hasAllLayouts: true },

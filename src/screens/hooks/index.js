@@ -1,6 +1,7 @@
 export * from './useCurrentTimeMs'
 export * from './useFocusedSelector'
 export * from './usePin'
+export * from './useScrollToField'
 export * from './useServices'
 export * from './useSetting'
 export * from './useStartWatching'

@@ -14,7 +14,7 @@ import {
 } from '../../../tools'
 import { Banner, SecondaryText, SectionHeading, TextField } from '../../../ui'
 import { Screen, ScreenScrollView, StackHeader } from '../../components'
-import { useSetting } from '../../hooks'
+import { useScrollToField, useSetting } from '../../hooks'
 import { PlaceholderChips } from '../components/PlaceholderChips'
 import { ResetTemplateButton } from '../components/ResetTemplateButton'
 import { useSummaryPreview } from '../useSummaryPreview'
@@ -26,6 +26,7 @@ export function SummaryTemplateScreen() {
   const preview = useSummaryPreview()
   const [template, setTemplate] = useState(useSetting('summaryTemplate'))
   const cursorIndexRef = useRef(template.length)
+  const { scrollViewProps, onFieldLayout, onFocusChange } = useScrollToField()
   const unknownPlaceholders = findUnknownPlaceholders(template)
   const isBlank = template.trim() === ''
 
@@ -42,13 +43,13 @@ export function SummaryTemplateScreen() {
 
   return (
     <Screen header={<StackHeader title={t('settings.summary.title')} />}>
-      <ScreenScrollView>
+      <ScreenScrollView {...scrollViewProps}>
         <SectionHeading>{t('settings.summary.preview')}</SectionHeading>
         <Text variant="monoMedium" style={styles.preview}>
           {preview}
         </Text>
 
-        <View style={styles.field}>
+        <View onLayout={onFieldLayout} style={styles.field}>
           <TextField
             label={t('settings.summary.template')}
             multiline
@@ -59,6 +60,7 @@ export function SummaryTemplateScreen() {
             value={template}
             errorMessage={isBlank ? t('settings.summary.blank') : null}
             onChangeText={changeTemplate}
+            onFocusChange={onFocusChange}
             onSelectionChange={event => {
               cursorIndexRef.current = event.nativeEvent.selection.end
             }}

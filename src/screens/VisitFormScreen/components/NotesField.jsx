@@ -10,11 +10,18 @@ const MAX_HEIGHT = SPACE * 17
 const LABEL_AND_COUNTER_HEIGHT = SPACE * 6
 
 /** The field shrinks to fit `viewportHeight`, the height that the keyboard and the bars leave. */
-export function NotesField({ value, viewportHeight, isInvalid, onChange, onFocusChange }) {
+export function NotesField({
+  value,
+  viewportHeight,
+  isInvalid,
+  onChange,
+  onFocusChange,
+  onLayout
+}) {
   const { t } = useTranslation()
   const availableHeight = viewportHeight - LABEL_AND_COUNTER_HEIGHT
   return (
-    <View style={styles.root}>
+    <View onLayout={onLayout} style={styles.root}>
       <TextField
         label={t('visitForm.notes')}
         placeholder={t('visitForm.notesPlaceholder')}
@@ -31,5 +38,5 @@ export function NotesField({ value, viewportHeight, isInvalid, onChange, onFocus
 }
 
 const styles = StyleSheet.create({
-  root: { paddingHorizontal: SPACE * 2, paddingTop: SPACE * 2, paddingBottom: SPACE }
+  root: { paddingHorizontal: SPACE * 2, marginTop: SPACE * 2, paddingBottom: SPACE }
 })

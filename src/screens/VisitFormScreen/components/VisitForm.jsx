@@ -1,4 +1,3 @@
-import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -8,7 +7,7 @@ import { SPACE } from '../../../styles'
 import { formatSquareLabel } from '../../../tools'
 import { SecondaryText, SectionHeading, SegmentedControl, SquareHeading } from '../../../ui'
 import { formatSquareTitle, ScreenScrollView } from '../../components'
-import { useSetting } from '../../hooks'
+import { useScrollToField, useSetting } from '../../hooks'
 import { useVisitForm } from '../useVisitForm'
 import { DateTimeFields } from './DateTimeFields'
 import { DiscardDialog } from './DiscardDialog'
@@ -19,15 +18,7 @@ export function VisitForm({ visit, isNew }) {
   const { t } = useTranslation()
   const distanceUnit = useSetting('distanceUnit')
   const { draft, invalidField, updateDraft, ...form } = useVisitForm(visit, isNew)
-  const scrollViewRef = useRef(null)
-  const [viewportHeight, setViewportHeight] = useState(Infinity)
-  const [contentHeight, setContentHeight] = useState(0)
-  const [isEditingNotes, setIsEditingNotes] = useState(false)
-
-  useEffect(() => {
-    // The notes are the last field, so this keeps them in view as the keyboard opens and they grow.
-    if (isEditingNotes) scrollViewRef.current.scrollToEnd()
-  }, [isEditingNotes, viewportHeight, contentHeight])
+  const { scrollViewProps, viewportHeight, onFieldLayout, onFocusChange } = useScrollToField()
 
   const square = parseReference(visit.ref)
   const hasCountryChoice = square.countries.length > 1
@@ -38,11 +29,7 @@ export function VisitForm({ visit, isNew }) {
       onSave={form.saveDraft}
       onDelete={form.removeVisit}
     >
-      <ScreenScrollView
-        ref={scrollViewRef}
-        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(width, height) => setContentHeight(height)}
-      >
+      <ScreenScrollView {...scrollViewProps}>
         <SquareHeading
           square={square}
           title={formatSquareTitle(square, [draft.country])}
@@ -86,7 +73,8 @@ export function VisitForm({ visit, isNew }) {
           viewportHeight={viewportHeight}
           isInvalid={invalidField === 'notes'}
           onChange={notes => updateDraft({ notes })}
-          onFocusChange={setIsEditingNotes}
+          onFocusChange={onFocusChange}
+          onLayout={onFieldLayout}
         />
       </ScreenScrollView>
       {form.isConfirmingDiscard && (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { pressButton, renderApp, restartApp } from '../../../test/renderApp'
 
@@ -69,6 +70,25 @@ describe('first run', () => {
     await pressButtons(ALLOW_BUTTONS.slice(0, stepCount))
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen()
+  })
+
+  it('reports the refusal of foreground location in the background location step', async () => {
+    const { permissions } = await renderFirstRun()
+    permissions.setAnswers({ location: 'blocked' })
+
+    await pressButtons(['Not now', 'Allow always'])
+
+    expect(screen.getByRole('heading', { name: 'Location wasn’t allowed' })).toBeOnTheScreen()
+  })
+
+  it('announces a new step to screen readers', async () => {
+    await renderFirstRun()
+
+    await pressButton('Not now')
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Log with the screen locked. Choose/)
+    )
   })
 
   it('offers the system settings when a permission is blocked', async () => {

@@ -13,8 +13,7 @@ export function PermissionStep({ name, onDone, children }) {
   const dispatch = useDispatch()
   const permissions = useSelector(selectPermissions)
   const [requestStage, setRequestStage] = useState('idle')
-  const status = permissions[name]
-  const isGranted = status === 'granted'
+  const isGranted = permissions[name] === 'granted'
 
   async function askForPermission() {
     setRequestStage('pending')
@@ -31,7 +30,10 @@ export function PermissionStep({ name, onDone, children }) {
   const continueButton = <Button label={t('firstRun.continue')} onPress={onDone} />
 
   if (requestStage === 'answered' && !isGranted) {
-    const textName = status === 'approximate' ? status : name
+    const lacksForeground = name === 'backgroundLocation' && permissions.location !== 'granted'
+    const refusedName = lacksForeground ? 'location' : name
+    const status = permissions[refusedName]
+    const textName = status === 'approximate' ? status : refusedName
     const retryLabel = t(status === 'blocked' ? 'firstRun.openSettings' : 'firstRun.tryAgain')
     const refusalButtons = (
       <>

@@ -1,4 +1,5 @@
-import { ScrollView, StatusBar, StyleSheet, View } from 'react-native'
+import { useEffect } from 'react'
+import { AccessibilityInfo, ScrollView, StatusBar, StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
@@ -12,6 +13,11 @@ export function StepLayout({ stepName, title, body, buttons, children }) {
   const isLandscape = useIsLandscape()
   const illustration = <StepIllustration stepName={stepName} hasAppIcon={!isLandscape} />
 
+  useEffect(() => {
+    // The steps share one native screen, so a screen reader is not told that it has changed.
+    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`)
+  }, [title, body])
+
   return (
     <View style={styles.columns}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
@@ -22,7 +28,7 @@ export function StepLayout({ stepName, title, body, buttons, children }) {
       >
         <ScrollView contentContainerStyle={styles.scrollContent}>
           {!isLandscape && illustration}
-          <View aria-live="polite" style={styles.texts}>
+          <View style={styles.texts}>
             <Text
               role="heading"
               variant="headlineLarge"

@@ -58,6 +58,7 @@ function createStyles({ colors }) {
     content: { flex: 1 },
     statusRow: {
       minHeight: MIN_TOUCH_SIZE,
+      marginTop: SPACE / 2,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

@@ -72,6 +72,15 @@ describe('the list', () => {
 
     expect(listLogbookRefs()).toEqual(expectedRefs)
   })
+
+  it('closes the sort dialog when a notification opens Live', async () => {
+    const { links } = await renderLogbook()
+    await pressButton('Sort: Newest')
+
+    await act(async () => links.emitOpenLive())
+
+    expect(screen.queryByText('Sort by')).toBeNull()
+  })
 })
 
 describe('the region filter', () => {

@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
@@ -7,7 +8,11 @@ import { ChoiceDialog, IconButton } from '../../../ui'
 
 export function SortButton({ sortOrder, onChange }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const [isDialogOpen, setIsDialogOpen] = useState(false)
+
+  // The tab stays mounted when a notification opens Live, so its dialog would cover Live.
+  useEffect(() => navigation.addListener('blur', () => setIsDialogOpen(false)), [navigation])
 
   function openDialog() {
     Keyboard.dismiss()

@@ -36,6 +36,12 @@ describe('a logged square', () => {
     expect(screen.getByText('Sierra Tango Five Nine · Chepstow')).toBeOnTheScreen()
   })
 
+  it('names its settlement once', async () => {
+    await renderSquareDetail('ST59')
+
+    expect(screen.getAllByText(/Chepstow/)).toHaveLength(1)
+  })
+
   it('lists its visits, newest first', async () => {
     await renderSquareDetail('ST59')
 
@@ -107,6 +113,21 @@ describe('an unlogged square', () => {
     await renderSquareDetail('TA99')
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Back')
+  })
+
+  it('lists its areas', async () => {
+    await renderSquareDetail('SH65')
+
+    expect(screen.getByText('Gwynedd, Conwy')).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['TA99', 'Tango Alfa Nine Nine · 76.3 km E of Flamborough'],
+    ['NW42', 'November Whiskey Four Two']
+  ])('captions %s as "%s"', async (ref, expectedCaption) => {
+    await renderSquareDetail(ref)
+
+    expect(screen.getByText(expectedCaption)).toBeOnTheScreen()
   })
 
   it('leads to the Irish Grid square when it is over Northern Ireland', async () => {

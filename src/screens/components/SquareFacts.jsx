@@ -7,15 +7,15 @@ import { ListRow } from '../../ui'
 import { useFocusedSelector, useSetting } from '../hooks'
 
 /** Rows that say where a Square is. A row that does not apply to it is left out. */
-export function SquareFacts({ square }) {
+export function SquareFacts({ square, hasSettlement = true }) {
   const { t } = useTranslation()
-  const squareLabel = formatSquareLabel(square.ref, useSetting('distanceUnit'))
+  const distanceUnit = useSetting('distanceUnit')
+  const squareLabel = hasSettlement && formatSquareLabel(square.ref, distanceUnit)
+  const [title, description] = [squareLabel, square.areas.join(', ')].filter(Boolean)
   const [first, second] = square.countries
   return (
     <>
-      {squareLabel && (
-        <ListRow icon="map-outline" title={squareLabel} description={square.areas.join(', ')} />
-      )}
+      {title && <ListRow icon="map-outline" title={title} description={description} />}
       {second && (
         <ListRow
           icon="flag-outline"

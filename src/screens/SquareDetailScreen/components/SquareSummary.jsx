@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { getMainSettlement } from '../../../geo'
 import { filterVisitsByCountry, getLogState } from '../../../logbook'
 import { SPACE } from '../../../styles'
-import { formatPhonetic, joinDetails } from '../../../tools'
+import { formatPhonetic, formatSquareLabel, joinDetails } from '../../../tools'
 import { Badge, SquareHeading, VISIT_TYPE_ICONS } from '../../../ui'
 import { formatSquareTitle } from '../../components'
+import { useSetting } from '../../hooks'
 
 const BADGE_APPEARANCES = {
   activated: { icon: VISIT_TYPE_ICONS.activated, tone: 'notice' },
@@ -17,6 +17,7 @@ const BADGE_APPEARANCES = {
 /** The square's heading, and a badge with the log's state for each of its countries. */
 export function SquareSummary({ square, visits }) {
   const { t } = useTranslation()
+  const distanceUnit = useSetting('distanceUnit')
   const { ref, countries } = square
 
   function renderBadge(country) {
@@ -33,7 +34,7 @@ export function SquareSummary({ square, visits }) {
       <SquareHeading
         square={square}
         title={formatSquareTitle(square)}
-        caption={joinDetails(formatPhonetic(ref), getMainSettlement(ref)?.name)}
+        caption={joinDetails(formatPhonetic(ref), formatSquareLabel(ref, distanceUnit))}
       />
       {visits.length > 0 && <View style={styles.badges}>{countries.map(renderBadge)}</View>}
     </>

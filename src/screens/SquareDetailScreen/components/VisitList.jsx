@@ -39,7 +39,7 @@ export function VisitList({ square, map, onOpenSquare }) {
   const footer = (
     <>
       <SectionHeading>{t('squareDetail.about')}</SectionHeading>
-      <SquareFacts square={square} />
+      <SquareFacts square={square} hasSettlement={false} />
     </>
   )
   return (

@@ -149,7 +149,8 @@ export function findNearestEdge(position) {
 
 /**
  * Finds the nearest edge that a stationary fix could really be beyond, given its accuracy and the
- * data's error, as findNextSquare describes. A change of country within one square counts.
+ * data's error. The result is as findNextSquare describes, with that margin as `marginM`. A change
+ * of country within one square counts.
  */
 export function findCloseBoundary(fix) {
   if (isMoving(fix)) return null
@@ -160,7 +161,8 @@ export function findCloseBoundary(fix) {
     ({ kind, distanceM }) => distanceM < getMarginM(fix, current.system, kind)
   )
   const isFarSide = side => isDifferentSquare(side, current) || side.country !== current.country
-  return findFarSide(fix, edgePoints, isFarSide)
+  const boundary = findFarSide(fix, edgePoints, isFarSide)
+  return boundary && { ...boundary, marginM: getMarginM(fix, current.system, boundary.kind) }
 }
 
 export function isNearBoundary(fix) {

@@ -157,7 +157,8 @@ describe('findCloseBoundary', () => {
     expect(findCloseBoundary(createFix('OSGB', 429992, 285000))).toMatchObject({
       kind: 'gridLine',
       ref: 'SP38',
-      distanceM: expect.closeTo(8, 1)
+      distanceM: expect.closeTo(8, 1),
+      marginM: 15
     })
   })
 

@@ -38,7 +38,14 @@ const CODE_WORDS = {
   9: 'Nine'
 }
 
+const REF_PATTERN = /\b[A-Z]{1,2}\d\d\b/g
+
 /** @example formatPhonetic('SK12') // 'Sierra Kilo One Two' */
 export function formatPhonetic(ref) {
   return [...ref].map(character => CODE_WORDS[character]).join(' ')
+}
+
+/** @example spellReferences('Next J37 in 2 km') // 'Next Juliett Three Seven in 2 km' */
+export function spellReferences(text) {
+  return text.replace(REF_PATTERN, formatPhonetic)
 }

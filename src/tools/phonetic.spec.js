@@ -1,4 +1,12 @@
-import { formatPhonetic } from './phonetic'
+import { formatPhonetic, spellReferences } from './phonetic'
+
+describe('spellReferences', () => {
+  it('spells each reference, and leaves locators and distances', () => {
+    expect(spellReferences('J37 to NW96 is 100 km, from IO74ao')).toBe(
+      'Juliett Three Seven to November Whiskey Nine Six is 100 km, from IO74ao'
+    )
+  })
+})
 
 describe('formatPhonetic', () => {
   it.each([

@@ -22,6 +22,14 @@ export const STATES = [
   { name: 'live-near-edge', scenario: 'near-edge', hasAllLayouts: true },
   { name: 'live-permission-denied', scenario: 'permission-denied', hasAllLayouts: true },
   ...SCENARIO_NAMES.map(scenario => ({ name: `live-${scenario}`, scenario })),
+  {
+    name: 'live-signal-lost',
+    scenario: 'driving',
+    async prepare(page) {
+      await page.evaluate(() => window.preview.receiver.holdFix(null))
+      await page.getByText(/^Last fix/).waitFor()
+    }
+  },
   { name: 'live-logged', scenario: 'empty', prepare: page => pressButton(page, 'Log now') },
   {
     name: 'live-no-voice',

@@ -14,6 +14,7 @@ import { PortraitLayout } from './components/PortraitLayout'
 import { Readouts } from './components/Readouts'
 import { StorageBanner } from './components/StorageBanner'
 import { WatchRow } from './components/WatchRow'
+import { useCloseBoundary } from './useCloseBoundary'
 import { useKeepScreenOn } from './useKeepScreenOn'
 
 export function LiveScreen() {
@@ -24,17 +25,18 @@ export function LiveScreen() {
 
   const reading = getLiveReading(live, nowMs)
   const { square, fix, isStale, canLog } = reading
+  const closeBoundary = useCloseBoundary(reading)
 
   const banners = (
     <>
       <LocationBanner />
       <StorageBanner />
-      {fix && !isStale && <BoundaryBanner reading={reading} />}
+      {closeBoundary && <BoundaryBanner boundary={closeBoundary} system={square.system} />}
     </>
   )
   const details = (
     <>
-      {square?.system && <LiveMap reading={reading} />}
+      {square?.system && <LiveMap reading={reading} hasBoundaryBanner={closeBoundary !== null} />}
       <Readouts reading={reading} />
       <PinRow reading={reading} />
     </>

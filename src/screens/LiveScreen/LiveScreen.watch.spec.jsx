@@ -14,6 +14,14 @@ describe('the watch switch', () => {
     expect(screen.getByText('On · 1 new square today')).toBeOnTheScreen()
   })
 
+  it('does not claim to be logging while location is switched off', async () => {
+    const { location } = await renderApp({ isWatching: true })
+
+    await act(async () => location.emitError('disabled'))
+
+    expect(screen.getByText('Needs location switched on')).toBeOnTheScreen()
+  })
+
   it('requests a missing location permission', async () => {
     const { permissions } = await renderApp({ permissions: { location: 'denied' } })
 

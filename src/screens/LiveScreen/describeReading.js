@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n'
 import { formatAge, formatPhonetic, joinDetails } from '../../tools'
+import { isPositionCurrent } from './isPositionCurrent'
 
 function describeState(stateName) {
   return { title: i18n.t(`live.${stateName}.title`), caption: i18n.t(`live.${stateName}.caption`) }
@@ -22,8 +23,8 @@ function describeAge({ squareAgeMs, isLowAccuracy }) {
 
 /** Returns the `title` and `caption` shown under the large reference. */
 export function describeReading(reading, { isLocationAvailable }) {
-  if (reading.isStale) return { ...describeSquare(reading.square), caption: describeAge(reading) }
-  if (reading.square) return describeSquare(reading.square)
+  if (isPositionCurrent(reading)) return describeSquare(reading.square)
+  if (reading.square) return { ...describeSquare(reading.square), caption: describeAge(reading) }
   if (reading.isLowAccuracy) return describeState('inaccurate')
   return describeState(isLocationAvailable ? 'waiting' : 'unavailable')
 }

@@ -1,21 +1,17 @@
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { findCloseBoundary } from '../../../geo'
 import { formatMetres } from '../../../tools'
 import { Banner } from '../../../ui'
-import { useSetting } from '../../hooks'
-import { describeBoundary } from '../describeBoundary'
+import { formatDirection, formatFarSide } from '../formatBoundary'
 
-export function BoundaryBanner({ reading: { fix, square } }) {
+/** `boundary` is a result of findCloseBoundary on the grid `system`. */
+export function BoundaryBanner({ boundary, system }) {
   const { t } = useTranslation()
-  const distanceUnit = useSetting('distanceUnit')
-  const boundary = useMemo(() => findCloseBoundary(fix), [fix])
-  if (!boundary) return null
-
-  const body = t(square.system === 'CI' ? 'live.tooClose.channelIslands' : 'live.tooClose.body', {
-    ...describeBoundary(boundary, { distanceUnit }),
-    accuracy: formatMetres(fix.accuracyM)
+  const body = t(system === 'CI' ? 'live.tooClose.channelIslands' : 'live.tooClose.body', {
+    name: formatFarSide(boundary, { hasCountry: boundary.kind === 'border' }),
+    distance: formatMetres(boundary.distanceM),
+    direction: formatDirection(boundary),
+    margin: formatMetres(boundary.marginM)
   })
   return <Banner icon="arrow-collapse-horizontal" title={t('live.tooClose.title')} body={body} />
 }

@@ -4,9 +4,12 @@ import { selectPinnedRef, selectVisitsByRef } from '../../../store'
 import { SPACE } from '../../../styles'
 import { GridMap } from '../../../ui'
 import { useFocusedSelector } from '../../hooks'
-import { NextSquarePill } from './NextSquarePill'
+import { isPositionCurrent } from '../isPositionCurrent'
+import { NextSquarePill, PILL_AREA_HEIGHT } from './NextSquarePill'
 
-export function LiveMap({ reading: { square, fix, isStale } }) {
+export function LiveMap({ reading, hasBoundaryBanner }) {
+  const { square, fix, isStale } = reading
+  const hasPill = isPositionCurrent(reading) && !hasBoundaryBanner
   const visitsByRef = useFocusedSelector(selectVisitsByRef)
   const pinnedRef = useFocusedSelector(selectPinnedRef)
   return (
@@ -17,9 +20,10 @@ export function LiveMap({ reading: { square, fix, isStale } }) {
       pinnedRef={pinnedRef}
       visitsByRef={visitsByRef}
       isMuted={isStale}
+      overlayHeight={PILL_AREA_HEIGHT}
       style={styles.map}
     >
-      {!isStale && <NextSquarePill fix={fix} visitsByRef={visitsByRef} />}
+      {hasPill && <NextSquarePill fix={fix} visitsByRef={visitsByRef} />}
     </GridMap>
   )
 }

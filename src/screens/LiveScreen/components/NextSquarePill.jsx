@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 
-import { findNearestEdge, findNextSquare, isMoving, isNearBoundary } from '../../../geo'
-import { MAX_BAR_FONT_SCALE, SPACE, useStyles } from '../../../styles'
-import { formatDuration, SECOND_MS } from '../../../tools'
+import { findNearestEdge, findNextSquare, isMoving } from '../../../geo'
+import { FONT_FAMILIES, MAX_BAR_FONT_SCALE, SPACE, useStyles } from '../../../styles'
+import { formatDistance, formatDuration, SECOND_MS, spellReferences } from '../../../tools'
 import { Icon, useIsLandscape } from '../../../ui'
 import { useSetting } from '../../hooks'
-import { describeBoundary } from '../describeBoundary'
+import { formatDirection, formatFarSide } from '../formatBoundary'
 
-function findBoundary(fix) {
-  if (isMoving(fix)) return findNextSquare(fix)
-  // BoundaryBanner already names a boundary that is too close to call.
-  return isNearBoundary(fix) ? null : findNearestEdge(fix)
-}
+/** The height of a one-line pill and the margin below it. */
+export const PILL_AREA_HEIGHT = SPACE * 5.5
 
 /** The square ahead when moving, and the square beyond the nearest edge when stationary. */
 export function NextSquarePill({ fix, visitsByRef }) {
@@ -23,19 +20,27 @@ export function NextSquarePill({ fix, visitsByRef }) {
   const { colors } = useTheme()
   const distanceUnit = useSetting('distanceUnit')
   const isLandscape = useIsLandscape()
-  const boundary = useMemo(() => findBoundary(fix), [fix])
+  const hasCourse = isMoving(fix) && Number.isFinite(fix.headingDeg)
+  const boundary = useMemo(
+    () => (hasCourse ? findNextSquare(fix) : findNearestEdge(fix)),
+    [fix, hasCourse]
+  )
   if (!boundary) return null
 
-  const values = describeBoundary(boundary, { distanceUnit, isNew: !visitsByRef[boundary.ref] })
-  const text = isMoving(fix)
-    ? t('live.next.ahead', {
-        ...values,
-        duration: formatDuration((boundary.distanceM / fix.speedMps) * SECOND_MS)
+  const { ref, distanceM } = boundary
+  const name = formatFarSide(boundary, { isNew: !visitsByRef[ref] })
+  const distance = formatDistance(distanceM, distanceUnit)
+  const text = hasCourse
+    ? t(ref ? 'live.next.squareAhead' : 'live.next.limitAhead', {
+        name,
+        distance,
+        duration: formatDuration((distanceM / fix.speedMps) * SECOND_MS)
       })
-    : t('live.next.edge', values)
+    : t('live.next.edge', { name, distance, direction: formatDirection(boundary) })
+  const [textBeforeRef, textAfterRef] = ref ? text.split(ref) : [text]
 
   return (
-    <View style={styles.root}>
+    <View accessible role="group" aria-label={spellReferences(text)} style={styles.root}>
       <View style={{ transform: [{ rotate: `${boundary.bearingDeg}deg` }] }}>
         <Icon name="arrow-up" size={18} color={colors.onSurface} />
       </View>
@@ -44,7 +49,9 @@ export function NextSquarePill({ fix, visitsByRef }) {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
-        {text}
+        {textBeforeRef}
+        <Text style={styles.reference}>{ref}</Text>
+        {textAfterRef}
       </Text>
     </View>
   )
@@ -67,6 +74,7 @@ function createStyles({ colors }) {
       borderColor: colors.outlineVariant,
       backgroundColor: colors.background
     },
-    text: { flexShrink: 1 }
+    text: { flexShrink: 1 },
+    reference: { fontFamily: FONT_FAMILIES.mono }
   })
 }

@@ -5,8 +5,9 @@ import { selectPinnedRef } from '../../../store'
 import { formatDistanceAndBearing } from '../../../tools'
 import { Button, ListRow } from '../../../ui'
 import { useFocusedSelector, usePin, useSetting } from '../../hooks'
+import { isPositionCurrent } from '../isPositionCurrent'
 
-export function PinRow({ reading: { fix, isStale } }) {
+export function PinRow({ reading }) {
   const { t } = useTranslation()
   const pinnedRef = useFocusedSelector(selectPinnedRef)
   const distanceUnit = useSetting('distanceUnit')
@@ -14,11 +15,12 @@ export function PinRow({ reading: { fix, isStale } }) {
   if (!pinnedRef) return null
 
   function describeDistance() {
-    if (!fix) return t('live.pin.noFix')
-    const measurement = measureToSquare(fix, pinnedRef)
-    if (measurement.isInside) return t(isStale ? 'live.pin.wasInside' : 'live.pin.inside')
+    if (!reading.fix) return t('live.pin.noFix')
+    const isCurrent = isPositionCurrent(reading)
+    const measurement = measureToSquare(reading.fix, pinnedRef)
+    if (measurement.isInside) return t(isCurrent ? 'live.pin.inside' : 'live.pin.wasInside')
     const distance = formatDistanceAndBearing(measurement, distanceUnit)
-    return isStale ? t('live.pin.fromLastFix', { distance }) : distance
+    return isCurrent ? distance : t('live.pin.fromLastFix', { distance })
   }
 
   return (

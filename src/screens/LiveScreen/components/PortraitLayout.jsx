@@ -7,11 +7,12 @@ import { CurrentSquare } from './CurrentSquare'
 
 export function PortraitLayout({ reading, banners, details, watchRow, buttons }) {
   const { width, height } = useSafeAreaFrame()
+  const fontSize = Math.min(width * 0.28, height * 0.14)
   return (
     <Screen footer={<ActionBar>{buttons}</ActionBar>}>
       <ScrollView contentContainerStyle={styles.content}>
         {banners}
-        <CurrentSquare reading={reading} fontSize={Math.min(width * 0.28, height * 0.14)} />
+        <CurrentSquare reading={reading} minFontSize={fontSize} maxFontSize={fontSize} />
         {details}
         {watchRow}
       </ScrollView>

@@ -6,14 +6,15 @@ import { formatGridReference, formatLocator } from '../../../geo'
 import { SPACE, useStyles } from '../../../styles'
 import { formatAge, formatMetres } from '../../../tools'
 import { SecondaryText } from '../../../ui'
+import { isPositionCurrent } from '../isPositionCurrent'
 
 export function Readouts({ reading }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { square, fix, accuracyM, fixAgeMs, isStale, isLowAccuracy } = reading
-  const hasCurrentPosition = fix !== null && !isStale
-  if (!hasCurrentPosition && !isLowAccuracy) return null
+  const { status, square, fix, accuracyM, fixAgeMs, isLowAccuracy } = reading
+  if (status === 'nofix' && !isLowAccuracy) return null
 
+  const hasCurrentPosition = isPositionCurrent(reading)
   const valuesByName = {
     accuracy: `±${formatMetres(accuracyM)}`,
     fix: formatAge(fixAgeMs),
@@ -40,7 +41,7 @@ function createStyles({ colors }) {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',
-      gap: SPACE / 2,
+      gap: SPACE,
       paddingHorizontal: SPACE * 2,
       paddingVertical: SPACE * 1.25,
       borderBottomWidth: 1,

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { countNewSquaresOnDay } from '../../../logbook'
-import { selectIsWatching, selectPermissions, selectVisitsByRef, setWatching } from '../../../store'
+import {
+  selectIsLocationDisabled,
+  selectIsWatching,
+  selectPermissions,
+  selectVisitsByRef,
+  setWatching
+} from '../../../store'
 import { getUtcDay } from '../../../tools'
 import { SwitchRow } from '../../../ui'
 import { useFocusedSelector, useStartWatching } from '../../hooks'
@@ -14,6 +20,7 @@ export function WatchRow({ nowMs }) {
   const isWatching = useSelector(selectIsWatching)
   const startWatching = useStartWatching()
   const { location } = useSelector(selectPermissions)
+  const isLocationDisabled = useSelector(selectIsLocationDisabled)
   const visitsByRef = useFocusedSelector(selectVisitsByRef)
   const utcDay = getUtcDay(nowMs)
   const newSquareCount = useMemo(
@@ -27,6 +34,7 @@ export function WatchRow({ nowMs }) {
   }
 
   function describeWatch() {
+    if (isLocationDisabled) return t('live.watch.needsLocationOn')
     if (location !== 'granted') return t('live.watch.needsLocation')
     return isWatching ? t('live.watch.on', { count: newSquareCount }) : t('live.watch.off')
   }

@@ -68,6 +68,14 @@ describe('spoken crossings', () => {
     expect(speech.spokenTexts[1]).toBe('Sierra Papa Three Seven. New square. Your pinned square.')
   })
 
+  it('name the Republic on arriving there by sea', async () => {
+    const { location, speech } = await startSpeaking()
+
+    await visitPositions(location, [MERIDEN, NORTH_SEA, DUBLIN])
+
+    expect(speech.spokenTexts[2]).toBe('Republic of Ireland, outside W A B.')
+  })
+
   it.each([
     [DUBLIN, 'Republic of Ireland, outside W A B.'],
     [PARIS, 'Outside W A B.'],

@@ -33,12 +33,15 @@ function isContinuation(live, fix) {
   return !live.isAccurateFixExpired && isRecent(live.lastAccurateFix.receivedAtMs, fix.receivedAtMs)
 }
 
+// Everywhere that cannot be logged is confirmed as a null ref, so that coming back from there to
+// the same square is an entry.
+function getDwellTarget({ status, ref, country, isOffshore }) {
+  if (status === 'valid' && !isOffshore) return { ref, country }
+  return { ref: null, country: status === 'roi' ? 'Republic of Ireland' : null }
+}
+
 function advanceDwell({ confirmedRef, confirmedCountry, candidate }, { square, nowMs, dwellSec }) {
-  // Everywhere that cannot be logged is confirmed as a null ref, so that coming back from there
-  // to the same square is an entry.
-  const isLoggable = square.status === 'valid' && !square.isOffshore
-  const ref = isLoggable ? square.ref : null
-  const country = isLoggable ? square.country : null
+  const { ref, country } = getDwellTarget(square)
 
   if (ref === confirmedRef && country === confirmedCountry) {
     return { changes: { candidate: null }, crossing: null }
@@ -52,6 +55,6 @@ function advanceDwell({ confirmedRef, confirmedCountry, candidate }, { square, n
 
   return {
     changes: { candidate: null, confirmedRef: ref, confirmedCountry: country },
-    crossing: { square, isSquareEntry: isLoggable && ref !== confirmedRef }
+    crossing: { square, isSquareEntry: ref !== null && ref !== confirmedRef }
   }
 }

@@ -1,14 +1,5 @@
+export { isOnEarth } from './angles'
 export { getDestination, measureBetween } from './distance'
-export { projectToGrid, unprojectFromGrid } from './grids'
-export {
-  SQUARE_SIZE_M,
-  formatSquareRef,
-  getSquareCentre,
-  getSquareOrigin,
-  listNeighbourRefs
-} from './squareRef'
-export { findSquareSettlement, getMainSettlement } from './search/settlements'
-export { classifyUnmatchedQuery, searchSquares } from './search/searchSquares'
 export {
   findCloseBoundary,
   findNearestEdge,
@@ -16,8 +7,23 @@ export {
   isMoving,
   isNearBoundary
 } from './edges'
+export { projectToGrid, unprojectFromGrid } from './grids'
 export { measureToSquare } from './measureToSquare'
-export { isReferencePrefix, listValidSquares, parseReference } from './parseReference'
+export {
+  isReferencePrefix,
+  listValidSquares,
+  normaliseRefText,
+  parseReference
+} from './parseReference'
 export { formatGridReference, formatLocator } from './readouts'
 export { resolvePosition } from './resolvePosition'
+export { classifyUnmatchedQuery, searchSquares } from './search/searchSquares'
+export { findSquareSettlement } from './search/settlements'
+export {
+  SQUARE_SIZE_M,
+  formatSquareRef,
+  getSquareCentre,
+  getSquareOrigin,
+  listNeighbourRefs
+} from './squareRef'
 export { COUNTRIES, getCountryOfRegion, getRegion } from './squareTable'

@@ -4,13 +4,13 @@ import { listSquareSides } from './edges'
 import { projectToGrid, unprojectFromGrid } from './grids'
 import { isInPolygon, listSegmentsNear } from './polygon'
 import {
-  clampToRange,
+  clampGridPoint,
   findCrossingFraction,
   findNearestFraction,
   interpolateSegment,
   measureGridDistance
 } from './segments'
-import { SQUARE_SIZE_M, getSquareCentre, getSquareOrigin } from './squareRef'
+import { SQUARE_SIZE_M, getCentreGridPoint, getSquareCentre, getSquareOrigin } from './squareRef'
 
 const MAX_PROJECTED_DISTANCE_M = 1000000
 
@@ -22,11 +22,9 @@ function clampDistanceFrom(centre, position) {
   return getDestination(centre, { distanceM: MAX_PROJECTED_DISTANCE_M, bearingDeg })
 }
 
-function clampToSquare({ easting, northing }, origin) {
-  return {
-    easting: clampToRange(easting, origin.easting, origin.easting + SQUARE_SIZE_M),
-    northing: clampToRange(northing, origin.northing, origin.northing + SQUARE_SIZE_M)
-  }
+function clampToSquare(gridPoint, { easting: west, northing: south }) {
+  const bounds = { west, south, east: west + SQUARE_SIZE_M, north: south + SQUARE_SIZE_M }
+  return clampGridPoint(gridPoint, bounds)
 }
 
 function isInSquare(gridPoint, origin) {
@@ -53,9 +51,7 @@ function findNearestPoint(gridPoint, origin) {
   const clampedPoint = clampToSquare(gridPoint, origin)
   if (isInPolygon(polygon, clampedPoint)) return clampedPoint
 
-  const radiusM = SQUARE_SIZE_M / 2
-  const centre = { easting: origin.easting + radiusM, northing: origin.northing + radiusM }
-  const border = listSegmentsNear(polygon, centre, radiusM)
+  const border = listSegmentsNear(polygon, getCentreGridPoint(origin), SQUARE_SIZE_M / 2)
   const sides = listSquareSides(origin)
   const [nearest] = [
     ...listNearestPoints(border, gridPoint).filter(point => isInSquare(point, origin)),

@@ -1,15 +1,15 @@
 import { listOsgbLetters } from './boundaries'
 import { resolvePosition } from './resolvePosition'
-import { getSquareCentre, getSquareOrigin } from './squareRef'
+import { getBlockLetters, getSquareCentre, getSquareOrigin } from './squareRef'
 import { isDisputedRef, listSquareRegions, listValidRefs } from './squareTable'
 
-const DIGIT_COUNT = 2
 const PREFIX_PATTERN = /^([A-Z]{1,2})\d{0,2}$/
 
 // Holds legal references only, so its size is bounded.
 const squareByRef = new Map()
 
-function normaliseText(text) {
+/** @example normaliseRefText(' sp 2') // 'SP2' */
+export function normaliseRefText(text) {
   return text.replace(/\s/g, '').toUpperCase()
 }
 
@@ -18,11 +18,10 @@ function findSystem(ref) {
   const origin = getSquareOrigin(ref)
   if (!origin) return null
 
-  const letters = ref.slice(0, -DIGIT_COUNT)
+  const letters = getBlockLetters(ref)
   return origin.system === 'OSGB' && !listOsgbLetters().includes(letters) ? null : origin.system
 }
 
-// A square that is not in the table takes the status of its centre.
 function classifyUnlistedSquare(ref, system) {
   const centre = resolvePosition(getSquareCentre(ref))
   if (centre.status !== 'valid') return { status: centre.status, irishGridRef: null }
@@ -41,7 +40,7 @@ function createSquare(ref, system) {
   return {
     ref,
     system,
-    letters: ref.slice(0, -DIGIT_COUNT),
+    letters: getBlockLetters(ref),
     e: Number(ref[ref.length - 2]),
     n: Number(ref[ref.length - 1]),
     status,
@@ -72,12 +71,12 @@ function getSquare(ref) {
  */
 export function parseReference(text) {
   if (typeof text !== 'string') return null
-  return squareByRef.get(text) ?? getSquare(normaliseText(text))
+  return squareByRef.get(text) ?? getSquare(normaliseRefText(text))
 }
 
 /** Tests whether `text` is a reference, or could become one by having characters appended. */
 export function isReferencePrefix(text) {
-  const prefix = normaliseText(text)
+  const prefix = normaliseRefText(text)
   if (prefix === '') return true
 
   // Every letter that starts a pair is also an Irish Grid letter.

@@ -1,4 +1,5 @@
-import { BLOCK_SIZE_M, formatSquareRef } from './squareRef'
+import { isOnEarth } from './angles'
+import { BLOCK_SIZE_M, formatSquareRef, getBlockLetters } from './squareRef'
 
 const GRID_REFERENCE_RESOLUTION_M = 100
 
@@ -17,7 +18,7 @@ function formatBlockOffset(coordinateM) {
 export function formatGridReference({ system, easting, northing }) {
   const ref = system && formatSquareRef(system, { easting, northing })
   if (!ref) return null
-  return `${ref.slice(0, -2)} ${formatBlockOffset(easting)} ${formatBlockOffset(northing)}`
+  return `${getBlockLetters(ref)} ${formatBlockOffset(easting)} ${formatBlockOffset(northing)}`
 }
 
 function splitLocatorAxis(offsetDeg, rangeDeg) {
@@ -32,8 +33,7 @@ function splitLocatorAxis(offsetDeg, rangeDeg) {
 
 /** Formats a Maidenhead locator such as 'IO80uq', or returns null for a position not on Earth. */
 export function formatLocator({ lat, lon }) {
-  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180
-  if (!isOnEarth) return null
+  if (!isOnEarth(lat, lon)) return null
 
   const east = splitLocatorAxis(lon + 180, 360)
   const north = splitLocatorAxis(lat + 90, 180)

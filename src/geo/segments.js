@@ -26,8 +26,16 @@ export function interpolateSegment({ start, end }, fraction) {
   }
 }
 
-export function clampToRange(value, min, max) {
+function clampToRange(value, min, max) {
   return Math.min(Math.max(value, min), max)
+}
+
+/** Returns the point of a bounding box that is nearest to a grid point. */
+export function clampGridPoint({ easting, northing }, { west, south, east, north }) {
+  return {
+    easting: clampToRange(easting, west, east),
+    northing: clampToRange(northing, south, north)
+  }
 }
 
 /** Returns the fraction along `segment` of its nearest point to `gridPoint`. */

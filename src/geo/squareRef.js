@@ -91,13 +91,20 @@ export function getSquareOrigin(ref) {
   }
 }
 
+/** Returns the letters that name the block of `ref`: 'SP' for SP28. */
+export function getBlockLetters(ref) {
+  return ref.slice(0, -2)
+}
+
+/** Returns the centre `{ easting, northing }` of the square with the given south-west corner. */
+export function getCentreGridPoint({ easting, northing }) {
+  return { easting: easting + SQUARE_SIZE_M / 2, northing: northing + SQUARE_SIZE_M / 2 }
+}
+
 /** Returns the WGS84 `{ lat, lon }` of the centre of the square `ref`. */
 export function getSquareCentre(ref) {
-  const { system, easting, northing } = getSquareOrigin(ref)
-  return unprojectFromGrid(system, {
-    easting: easting + SQUARE_SIZE_M / 2,
-    northing: northing + SQUARE_SIZE_M / 2
-  })
+  const origin = getSquareOrigin(ref)
+  return unprojectFromGrid(origin.system, getCentreGridPoint(origin))
 }
 
 const NEIGHBOUR_OFFSETS = [

@@ -1,3 +1,4 @@
+import { normaliseRefText } from '../geo'
 import { countSquaresByRegion, listLoggedSquares } from './loggedSquares'
 
 /**
@@ -8,13 +9,15 @@ function filterByQuery(loggedSquares, query) {
   const regionText = query.trim().toLowerCase()
   if (regionText === '') return loggedSquares
 
-  const refPrefix = query.replace(/\s/g, '').toUpperCase()
+  const refPrefix = normaliseRefText(query)
   const refMatches = []
   const regionMatches = []
   for (const loggedSquare of loggedSquares) {
-    if (loggedSquare.ref.startsWith(refPrefix)) refMatches.push(loggedSquare)
-    else if (loggedSquare.region.toLowerCase().includes(regionText))
+    if (loggedSquare.ref.startsWith(refPrefix)) {
+      refMatches.push(loggedSquare)
+    } else if (loggedSquare.region.toLowerCase().includes(regionText)) {
       regionMatches.push(loggedSquare)
+    }
   }
   return refMatches.concat(regionMatches)
 }

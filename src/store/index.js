@@ -1,4 +1,3 @@
-export * from './actions'
 export * from './createAppStore'
 export * from './csv'
 export * from './device'

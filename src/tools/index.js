@@ -1,3 +1,4 @@
+export * from './clock'
 export * from './distance'
 export * from './number'
 export * from './phonetic'

@@ -9,8 +9,8 @@ import {
   setWatchStopReported,
   showNewSquareAlert
 } from '../store'
-import { formatAreaLabel } from './areaLabel'
 import { isRecent } from './fixes'
+import { formatAreaLabel } from './squareLabels'
 import { tryServiceCall } from './tryServiceCall'
 
 const WATCH_STOPPED_ALERT_ID = 'watch-stopped'
@@ -46,8 +46,8 @@ export function createAlerts({ store, services: { clock, notifier } }, persisten
     const area = formatAreaLabel(square)
     if (!isLogged) return i18n.t('notifications.newSquare.notLogged', { area })
     // With the screen locked, nothing else reports a failed write.
-    if (selectStorageHealth(store.getState()).hasUnsavedChanges)
-      return i18n.t('storage.writeFailed')
+    const { hasUnsavedChanges } = selectStorageHealth(store.getState())
+    if (hasUnsavedChanges) return i18n.t('storage.writeFailed')
     return i18n.t('notifications.newSquare.logged', { area })
   }
 

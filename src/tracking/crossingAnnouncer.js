@@ -21,8 +21,8 @@ function getZone({ status, ref, country, isOffshore }) {
 export function createCrossingAnnouncer({ store, services: { clock, speech } }) {
   const exitTimesMsByZone = new Map()
   let confirmedZone = null
-  let spoken = null
-  let deferred = null
+  let lastAnnouncement = null
+  let deferredAnnouncement = null
 
   function listPhrases({ square, isNew }) {
     const state = store.getState()
@@ -31,7 +31,7 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
 
     return [
       formatPhonetic(confirmedRef),
-      confirmedCountry !== spoken?.country && confirmedCountry,
+      confirmedCountry !== lastAnnouncement?.country && confirmedCountry,
       isNew && i18n.t('notifications.speech.newSquare'),
       confirmedRef === selectPinnedRef(state) && i18n.t('notifications.speech.pinnedSquare')
     ].filter(Boolean)
@@ -39,7 +39,10 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
 
   function speakCrossing(crossing) {
     const text = `${listPhrases(crossing).join('. ')}.`
-    spoken = { zone: confirmedZone, country: selectLive(store.getState()).confirmedCountry }
+    lastAnnouncement = {
+      zone: confirmedZone,
+      country: selectLive(store.getState()).confirmedCountry
+    }
     tryServiceCall('speech.speakText', () => speech.speakText(text))
   }
 
@@ -54,8 +57,8 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
   function resetHistory() {
     exitTimesMsByZone.clear()
     confirmedZone = null
-    spoken = null
-    deferred = null
+    lastAnnouncement = null
+    deferredAnnouncement = null
   }
 
   return {
@@ -65,10 +68,10 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
       const nowMs = clock.getTimeMs()
       exitTimesMsByZone.set(confirmedZone, nowMs)
       confirmedZone = getZone(crossing.square)
-      deferred = null
-      if (confirmedZone === spoken?.zone) return
+      deferredAnnouncement = null
+      if (confirmedZone === lastAnnouncement?.zone) return
 
-      if (isPossibleFlap(nowMs)) deferred = { crossing, sinceMs: nowMs }
+      if (isPossibleFlap(nowMs)) deferredAnnouncement = { crossing, sinceMs: nowMs }
       else speakCrossing(crossing)
     },
 
@@ -76,12 +79,15 @@ export function createCrossingAnnouncer({ store, services: { clock, speech } }) 
       const state = store.getState()
       const { watching, lastAccurateFix } = selectLive(state)
       if (!watching || !selectSettings(state).speakCrossings || !lastAccurateFix) resetHistory()
-      if (!deferred || getZone(resolveFix(lastAccurateFix)) !== confirmedZone) return
-      if (isRecent(deferred.sinceMs, lastAccurateFix.receivedAtMs, RETURN_DELAY_MS)) return
+      if (!deferredAnnouncement) return
+
+      const { crossing, sinceMs } = deferredAnnouncement
+      if (getZone(resolveFix(lastAccurateFix)) !== confirmedZone) return
+      if (isRecent(sinceMs, lastAccurateFix.receivedAtMs, RETURN_DELAY_MS)) return
       if (isNearBoundary(lastAccurateFix)) return
 
-      speakCrossing(deferred.crossing)
-      deferred = null
+      speakCrossing(crossing)
+      deferredAnnouncement = null
     }
   }
 }

@@ -1,29 +1,6 @@
-import { i18n } from '../i18n'
-import { selectIsLocationDisabled, selectLive, selectPermissions } from '../store'
-import { formatAreaLabel } from './areaLabel'
-import { getLiveReading } from './liveReading'
+import { selectPermissions } from '../store'
 import { tryServiceCall } from './tryServiceCall'
-
-function formatSquareTitle(square) {
-  const { ref, status, isOffshore } = square
-  const statusLabel = i18n.t(`common.status.${status}`)
-  if (ref === null) return statusLabel
-  if (status !== 'valid') return i18n.t('notifications.watch.title', { ref, detail: statusLabel })
-
-  const detail = isOffshore ? i18n.t('notifications.offshore') : formatAreaLabel(square)
-  return i18n.t('notifications.watch.title', { ref, detail })
-}
-
-function formatTitle({ square, isStale }, isLocationDisabled) {
-  if (isLocationDisabled) return i18n.t('notifications.watch.locationOff')
-  return square && !isStale ? formatSquareTitle(square) : i18n.t('notifications.watch.waiting')
-}
-
-function formatBody({ square, isStale }) {
-  return isStale && square.ref
-    ? i18n.t('notifications.watch.lastSquare', { ref: square.ref })
-    : i18n.t('notifications.watch.body')
-}
+import { createWatchContent } from './watchContent'
 
 /** Android's foreground service, whose notification shows the current square. */
 export function createForegroundService({ store, services }) {
@@ -32,16 +9,6 @@ export function createForegroundService({ store, services }) {
   let shownDisplayKey = null
   // Each step waits for the previous one, whose outcome decides between start, update and stop.
   let queue = Promise.resolve()
-
-  function createContent() {
-    const state = store.getState()
-    const reading = getLiveReading(selectLive(state), clock.getTimeMs())
-    return {
-      title: formatTitle(reading, selectIsLocationDisabled(state)),
-      body: formatBody(reading),
-      stopLabel: i18n.t('notifications.watch.stop')
-    }
-  }
 
   // Android discards a notification posted without permission, so a grant must post it again.
   function getDisplayKey({ title, body }) {
@@ -52,7 +19,7 @@ export function createForegroundService({ store, services }) {
     // Checked here, not when queued: Android refuses a start from the background.
     if (!appState.isForeground()) return
 
-    const content = createContent()
+    const content = createWatchContent(store.getState(), clock.getTimeMs())
     const displayKey = getDisplayKey(content)
     const hasStarted = await tryServiceCall('watchNotification.start', () =>
       watchNotification.start(content)
@@ -61,7 +28,7 @@ export function createForegroundService({ store, services }) {
   }
 
   async function updateService() {
-    const content = createContent()
+    const content = createWatchContent(store.getState(), clock.getTimeMs())
     const displayKey = getDisplayKey(content)
     if (displayKey === shownDisplayKey) return
 

@@ -1,4 +1,3 @@
-export { isAccurateFix } from './fixes'
 export { getLiveReading, selectIsNewSquare } from './liveReading'
 export { logCurrentSquare } from './loggingActions'
 export { createTracker } from './tracker'

@@ -15,8 +15,7 @@ const DOUBLE_TAP_WINDOW_MS = 3000
 function createVisitAtFix(fix, { source, timeMs }) {
   const { ref, country } = resolveFix(fix)
   const { lat, lon, accuracyM } = fix
-  const at = new Date(timeMs).toISOString()
-  return createVisit({ ref, country, at, type: 'visited', source, lat, lon, accuracyM })
+  return createVisit({ ref, country, at: timeMs, type: 'visited', source, lat, lon, accuracyM })
 }
 
 /** Log now. Returns the visit, or null for a double tap or a square that cannot be logged. */

@@ -1,19 +1,16 @@
-import { i18n } from '../i18n'
 import { selectIsForeground, selectLive } from '../store'
-import { MINUTE_MS } from '../tools'
+import { getElapsedMs, MINUTE_MS } from '../tools'
 import { getLiveReading } from './liveReading'
+import { formatStatusLabel } from './squareLabels'
 import { tryServiceCall } from './tryServiceCall'
 
-// WidgetKit allows roughly 40 to 70 background reloads a day.
+// This makes 48 a day, against WidgetKit's daily budget of about 40 to 70 reloads.
 const RELOAD_INTERVAL_MS = 30 * MINUTE_MS
 
 function createSnapshot({ square, fix, isStale }) {
   if (!square) return null
-  const { ref, status, isOffshore } = square
-  const statusLabel =
-    status === 'valid' && isOffshore
-      ? i18n.t('notifications.offshore')
-      : i18n.t(`common.status.${status}`)
+  const { ref, status } = square
+  const statusLabel = formatStatusLabel(square)
   return { ref, status, statusLabel, fixTimeMs: fix.receivedAtMs, isStale }
 }
 
@@ -29,7 +26,7 @@ export function createWidgetUpdater({ store, services: { clock, widget } }) {
   let staleReloadTimeMs = -Infinity
 
   function hasIntervalElapsed(sinceMs) {
-    return Math.abs(clock.getTimeMs() - sinceMs) > RELOAD_INTERVAL_MS
+    return getElapsedMs(clock, sinceMs) > RELOAD_INTERVAL_MS
   }
 
   function isReloadDue(reading, displayKey) {

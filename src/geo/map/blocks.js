@@ -1,6 +1,6 @@
 import { unprojectFromGrid } from '../grids'
 import { resolvePosition } from '../resolvePosition'
-import { SQUARE_SIZE_M, getSquareOrigin } from '../squareRef'
+import { SQUARE_SIZE_M, getBlockLetters, getSquareOrigin } from '../squareRef'
 import { listValidRefs } from '../squareTable'
 
 let blocks
@@ -18,14 +18,14 @@ function findLabelPoint(letters, validRefs) {
   if (system === centre.system && status !== 'roi') return centre
 
   // The block's grid does not apply at its centre: that of NW, for one, is in County Antrim.
-  return getMeanCentre(validRefs.filter(ref => ref.slice(0, -2) === letters))
+  return getMeanCentre(validRefs.filter(ref => getBlockLetters(ref) === letters))
 }
 
 /** Lists `{ letters, labelPoint }` for each 100 km block that has a valid square. */
 export function listBlocks() {
   if (!blocks) {
     const validRefs = listValidRefs()
-    const allLetters = Array.from(new Set(validRefs.map(ref => ref.slice(0, -2))))
+    const allLetters = Array.from(new Set(validRefs.map(getBlockLetters)))
     blocks = allLetters.map(letters => ({
       letters,
       labelPoint: findLabelPoint(letters, validRefs)

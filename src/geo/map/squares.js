@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../angles'
 import { projectToGrid } from '../grids'
 import { resolvePosition } from '../resolvePosition'
-import { SQUARE_SIZE_M, formatSquareRef, getSquareOrigin } from '../squareRef'
+import { SQUARE_SIZE_M, formatSquareRef, getCentreGridPoint, getSquareOrigin } from '../squareRef'
 import { listSquareRegions } from '../squareTable'
 import { applyTransform, getPositionAt, listSquareOrigins } from './view'
 
@@ -10,11 +10,8 @@ function isValidRef(ref) {
 }
 
 /** Returns the centre in `view` of the square with the given south-west corner. */
-export function getSquarePoint(view, { system, easting, northing }) {
-  return applyTransform(view.transforms[system], {
-    easting: easting + SQUARE_SIZE_M / 2,
-    northing: northing + SQUARE_SIZE_M / 2
-  })
+export function getSquarePoint(view, origin) {
+  return applyTransform(view.transforms[origin.system], getCentreGridPoint(origin))
 }
 
 /** Returns `{ x, y, rotationDeg }`: a square's centre in `view`, and its clockwise rotation. */

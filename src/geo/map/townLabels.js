@@ -114,12 +114,12 @@ export function layOutMajorTowns(view, collisionIndex) {
   const { names } = getSettlementTable()
   const townCount = Math.min(view.squareSizeDp * MAJOR_TOWNS_PER_SQUARE_DP, names.length)
   const labels = []
-  const isCrowded = ({ x, y }) =>
+  const isNearLabel = ({ x, y }) =>
     labels.some(({ dot }) => (dot.x - x) ** 2 + (dot.y - y) ** 2 < MAJOR_TOWN_SPACING_DP ** 2)
 
   for (let index = 0; index < townCount; index++) {
     const dot = locateTown(view, index)
-    if (!isPointInView(view, dot) || isCrowded(dot)) continue
+    if (!isPointInView(view, dot) || isNearLabel(dot)) continue
 
     const label = reserveCandidate(listCandidates(names[index], dot), collisionIndex)
     if (label) labels.push(label)

@@ -2,6 +2,7 @@
 import { RADIANS_PER_DEGREE } from '../angles'
 import { getDestination } from '../distance'
 import { projectToGrid, unprojectFromGrid } from '../grids'
+import { clampGridPoint } from '../segments'
 import { SQUARE_SIZE_M } from '../squareRef'
 
 // The part of each grid that a map can show squares in.
@@ -17,13 +18,6 @@ const SAMPLE_DISTANCE_M = 1000
 export function convertGridPoint(gridPoint, targetSystem) {
   if (gridPoint.system === targetSystem) return gridPoint
   return projectToGrid(targetSystem, unprojectFromGrid(gridPoint.system, gridPoint))
-}
-
-function clampGridPoint({ easting, northing }, { west, south, east, north }) {
-  return {
-    easting: Math.min(Math.max(easting, west), east),
-    northing: Math.min(Math.max(northing, south), north)
-  }
 }
 
 /**
@@ -125,9 +119,12 @@ export function getPointAt({ centre, transforms }, position) {
 
 /** Converts the true heading of `fix` to degrees clockwise from the top of `view`. */
 export function getViewHeadingDeg(view, fix) {
-  const ahead = getDestination(fix, { distanceM: SAMPLE_DISTANCE_M, bearingDeg: fix.headingDeg })
+  const destination = getDestination(fix, {
+    distanceM: SAMPLE_DISTANCE_M,
+    bearingDeg: fix.headingDeg
+  })
   const start = getPointAt(view, fix)
-  const end = getPointAt(view, ahead)
+  const end = getPointAt(view, destination)
   return Math.atan2(end.x - start.x, start.y - end.y) / RADIANS_PER_DEGREE
 }
 

@@ -1,3 +1,5 @@
+import { isOnEarth } from '../angles'
+
 // Labels, brackets and the symbols for minutes and seconds add nothing to the numbers.
 const IGNORED_PATTERN = /GEO:|LAT(?:ITUDE)?|LON(?:G(?:ITUDE)?)?|LNG|[()[\]@:='‘’′"“”″]/g
 const DEGREE_SIGN_PATTERN = /[º˚]/g
@@ -48,8 +50,8 @@ function parseDegrees(coordinate) {
  * Parses a latitude and a longitude to `{ lat, lon }`, or returns null. The latitude comes first
  * unless hemispheres say otherwise.
  *
- * @example parseCoordinates('52.4376, -1.6478')
- * @example parseCoordinates(`52°26'15.4"N 1°38'52.1"W`)
+ * @example parseCoordinates('52.4412, -1.6534')
+ * @example parseCoordinates(`52°26'28.3"N 1°39'12.2"W`)
  */
 export function parseCoordinates(text) {
   const tokens = normaliseTokens(text)
@@ -62,7 +64,7 @@ export function parseCoordinates(text) {
 
   const lat = parseDegrees(latitude)
   const lon = parseDegrees(longitude)
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null
+  return isOnEarth(lat, lon) ? { lat, lon } : null
 }
 
 /** Tests whether `text` starts as coordinates do, and has only their characters. */
@@ -70,7 +72,7 @@ export function isCoordinatesPrefix(text) {
   return PREFIX_PATTERN.test(normaliseTokens(text))
 }
 
-/** @example formatCoordinates({ lat: 52.4376, lon: -1.6478 }) // '52.4376° N, 1.6478° W' */
+/** @example formatCoordinates({ lat: 52.4412, lon: -1.6534 }) // '52.4412° N, 1.6534° W' */
 export function formatCoordinates({ lat, lon }) {
   const formatDegrees = degrees => `${Math.abs(degrees).toFixed(4)}°`
   return `${formatDegrees(lat)} ${lat < 0 ? 'S' : 'N'}, ${formatDegrees(lon)} ${lon < 0 ? 'W' : 'E'}`

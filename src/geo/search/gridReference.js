@@ -6,7 +6,8 @@ const MIN_DIGIT_COUNT = 4
 
 function splitGridReference(text) {
   const match = GRID_REFERENCE_PATTERN.exec(text.trim().toUpperCase())
-  const letters = match && parseReference(`${match[1]}00`)?.letters
+  if (!match) return null
+  const letters = parseReference(`${match[1]}00`)?.letters
   return letters ? { letters, digitGroups: match[2].match(/\d+/g) ?? [] } : null
 }
 
@@ -27,7 +28,10 @@ function getOffsetInSquareM(digits) {
  * `{ name: 'SP 890 089', ref: 'SP80', system, easting, northing }`. Returns null for other text.
  */
 export function parseGridReference(text) {
-  const { letters, digitGroups = [] } = splitGridReference(text) ?? {}
+  const parts = splitGridReference(text)
+  if (!parts) return null
+
+  const { letters, digitGroups } = parts
   const digits = digitGroups.join('')
   if (digits.length < MIN_DIGIT_COUNT || !hasEqualHalves(digitGroups)) return null
 

@@ -1,11 +1,10 @@
-import { SQUARE_SIZE_M, getSquareOrigin } from '../squareRef'
+import { getCentreGridPoint, getSquareOrigin } from '../squareRef'
 
 /** Returns the index in `table` of the settlement nearest to the centre of `ref`, on its grid. */
 export function findNearestSettlementIndex(table, ref) {
   const { regions, regionIndexes, eastings, northings } = table
   const origin = getSquareOrigin(ref)
-  const centreEasting = origin.easting + SQUARE_SIZE_M / 2
-  const centreNorthing = origin.northing + SQUARE_SIZE_M / 2
+  const { easting: centreEasting, northing: centreNorthing } = getCentreGridPoint(origin)
 
   let nearestIndex = -1
   let nearestDistanceM = Infinity

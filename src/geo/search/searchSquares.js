@@ -1,5 +1,5 @@
 import { unprojectFromGrid } from '../grids'
-import { isReferencePrefix, parseReference } from '../parseReference'
+import { isReferencePrefix, normaliseRefText, parseReference } from '../parseReference'
 import { resolvePosition } from '../resolvePosition'
 import { listValidRefs } from '../squareTable'
 import { formatCoordinates, isCoordinatesPrefix, parseCoordinates } from './coordinates'
@@ -13,7 +13,7 @@ function createMatch(kind, { ref, status, region, country }, name, position = nu
 
 function matchReference(query) {
   const square = parseReference(query)
-  return square && [createMatch('reference', square, square.ref)]
+  return square ? [createMatch('reference', square, square.ref)] : null
 }
 
 function matchGridReference(query) {
@@ -42,10 +42,8 @@ function matchCoordinates(query) {
 
 function matchLocator(query) {
   const locator = parseLocator(query)
-  return (
-    locator &&
-    listLocatorSquares(locator).map(square => createMatch('locator', square, locator.name))
-  )
+  if (!locator) return null
+  return listLocatorSquares(locator).map(square => createMatch('locator', square, locator.name))
 }
 
 function suggestSettlements(query) {
@@ -55,7 +53,7 @@ function suggestSettlements(query) {
 }
 
 function suggestReferences(query) {
-  const prefix = query.replace(/\s/g, '').toUpperCase()
+  const prefix = normaliseRefText(query)
   if (prefix === '' || !isReferencePrefix(prefix)) return []
 
   const refPattern = new RegExp(`^${prefix}\\d`)

@@ -81,7 +81,8 @@ function findByNameAndRegion(wordPatterns) {
  * or a country: 'Shetland' or 'Newport, Shropshire'.
  */
 export function searchSettlements(query) {
-  const words = query.length <= MAX_QUERY_LENGTH && normaliseLines(query).match(/\S+/g)
+  if (query.length > MAX_QUERY_LENGTH) return []
+  const words = normaliseLines(query).match(/\S+/g)
   if (!words) return []
 
   const wordSources = words.map(createWordSource)

@@ -40,11 +40,11 @@ export function normaliseName(name) {
  * delimiters, and `isExport` that it has exactly the columns of an export.
  */
 export function* findHeaderInSteps(text) {
-  const opening = text.slice(0, HEADER_SEARCH_LENGTH)
+  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH)
   let errorCode = null
 
   for (const dialect of DIALECTS) {
-    for (const row of readRows(opening, dialect)) {
+    for (const row of readRows(leadingText, dialect)) {
       const keys = row.cells.map(normaliseName)
       const hasRef = hasColumn(keys, 'ref')
       const hasDate = hasColumn(keys, 'date')
@@ -56,9 +56,9 @@ export function* findHeaderInSteps(text) {
     }
   }
 
-  const isBinary = BINARY_CHARACTERS.some(character => opening.includes(character))
+  const isBinary = BINARY_CHARACTERS.some(character => leadingText.includes(character))
   if (isBinary) throw new CsvFileError('notUtf8')
-  if (opening.trim() === '') throw new CsvFileError('emptyFile')
+  if (leadingText.trim() === '') throw new CsvFileError('emptyFile')
   throw new CsvFileError(errorCode ?? 'noHeader')
 }
 

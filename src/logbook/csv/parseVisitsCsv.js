@@ -58,7 +58,8 @@ function* parseRowsInSteps(text, header, { visitsByRef, nowMs }) {
   for (const row of readRows(text, header.dialect)) {
     yield row.endOffset / text.length
     if (!isDataRow(row, header)) continue
-    assertRowCount(++rowCount)
+    rowCount++
+    assertRowCount(rowCount)
     listUnnamedColumns(row, header).forEach(name => ignoredColumnNames.add(name))
 
     const { visit, error, assumptions: rowAssumptions } = tryParseRow(row, header, nowMs)

@@ -75,8 +75,8 @@ function parseUntilError(block, dialect) {
 // Splitting at LF reads CRLF, LF and a mixture alike, but leaves the CR on an unquoted last cell.
 function removeCarriageReturn(cells, source) {
   const lastCell = cells[cells.length - 1]
-  const hasLineEnding = lastCell.endsWith('\r') && !source.trimEnd().endsWith('\r"')
-  return hasLineEnding ? [...cells.slice(0, -1), lastCell.replace(/\r+$/, '')] : cells
+  const hasCarriageReturn = lastCell.endsWith('\r') && !source.trimEnd().endsWith('\r"')
+  return hasCarriageReturn ? [...cells.slice(0, -1), lastCell.replace(/\r+$/, '')] : cells
 }
 
 export function findLineEnd(text, offset, newline) {

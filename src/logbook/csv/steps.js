@@ -1,5 +1,6 @@
 // Long CSV operations are generators that yield their progress (0 to 1) after each short step and
 // return their result. The same generator can then run synchronously or between UI frames.
+import { getElapsedMs, yieldToEventLoop } from '../../tools'
 
 // The rest of a 16 ms frame is for the step that is running, garbage collection and a render.
 const CHUNK_DURATION_MS = 5
@@ -21,7 +22,7 @@ export async function runStepsInChunks(steps, { clock, onProgress, isCancelled }
 
     // Whole percentages, so that a caller renders at most 100 times.
     onProgress?.(Math.floor(step.value * 100) / 100)
-    await new Promise(resolve => clock.startTimer(resolve, 0))
+    await yieldToEventLoop(clock)
   }
   return null
 }
@@ -29,8 +30,7 @@ export async function runStepsInChunks(steps, { clock, onProgress, isCancelled }
 function runChunk(steps, clock) {
   const startMs = clock.getTimeMs()
   let step = steps.next()
-  // Math.abs covers a clock that was set backwards.
-  while (!step.done && Math.abs(clock.getTimeMs() - startMs) < CHUNK_DURATION_MS) {
+  while (!step.done && getElapsedMs(clock, startMs) < CHUNK_DURATION_MS) {
     step = steps.next()
   }
   return step

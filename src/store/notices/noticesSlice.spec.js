@@ -2,12 +2,12 @@ import {
   createAppStore,
   dismissNewSquareAlert,
   dismissToast,
-  resetUserData,
   selectNewSquareAlert,
   selectToast,
   showNewSquareAlert,
   showToast
 } from '..'
+import { resetUserData } from '../actions'
 
 const ALERT = { ref: 'SP28', region: 'Warwickshire', country: 'England', isLogged: true }
 

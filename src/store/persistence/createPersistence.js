@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n'
-import { MINUTE_MS, SECOND_MS } from '../../tools'
+import { getElapsedMs, MINUTE_MS, SECOND_MS } from '../../tools'
 import { loadStoredData } from '../actions'
 import { selectLastAccurateFix } from '../live'
 import { showToast } from '../notices'
@@ -91,10 +91,9 @@ export function createPersistence({ storage, clock }) {
     const hasChanged = listUnthrottledValues(state).some(
       (value, index) => value !== previousValues[index]
     )
-    // Math.abs covers a clock that was set backwards.
     const isFixDue =
       selectLastAccurateFix(state) !== selectLastAccurateFix(previousState) &&
-      Math.abs(clock.getTimeMs() - lastFixWriteMs) >= FIX_WRITE_INTERVAL_MS
+      getElapsedMs(clock, lastFixWriteMs) >= FIX_WRITE_INTERVAL_MS
 
     previousState = state
     if (isFixDue) lastFixWriteMs = clock.getTimeMs()

@@ -1,9 +1,6 @@
 import { assertValidVisit } from '../../logbook/visit'
+import { yieldToEventLoop } from '../../tools'
 import { formatPage, MAX_PAGE_SIZE } from './pages'
-
-function yieldToEventLoop(clock) {
-  return new Promise(resolve => clock.startTimer(resolve, 0))
-}
 
 /**
  * Validates and serialises `visits`, one page in each turn of the event loop.

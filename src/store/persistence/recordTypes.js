@@ -36,7 +36,7 @@ function mergeLiveFields(olderFields, newerFields) {
   return { ...olderFields, ...newerFields, alertedRefs }
 }
 
-function isValidFix(fix) {
+function isValidStoredFix(fix) {
   return (
     isJsonObject(fix) &&
     [fix.lat, fix.lon, fix.accuracyM, fix.receivedAtMs].every(Number.isFinite) &&
@@ -62,6 +62,6 @@ export const FIX_RECORD = {
   kind: 'fix',
   selectFields: state => ({ lastAccurateFix: selectLastAccurateFix(state) }),
   isValidField: (name, value) =>
-    name === 'lastAccurateFix' && (value === null || isValidFix(value)),
+    name === 'lastAccurateFix' && (value === null || isValidStoredFix(value)),
   mergeFields: overrideFields
 }

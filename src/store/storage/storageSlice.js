@@ -21,7 +21,7 @@ const storageSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(loadStoredData, (state, action) => {
-        const { damagedEntries = [], isNewerSchema = false } = action.payload
+        const { damagedEntries, isNewerSchema } = action.payload
         state.isLoaded = true
         Object.assign(state.health, { damagedEntries, isNewerSchema })
       })

@@ -24,7 +24,7 @@ export function visitsReducer(visitsByRef = {}, action) {
     case addImportedVisits.type:
       return insertVisits(visitsByRef, action.payload)
     case loadStoredData.type:
-      return action.payload.visitsByRef ?? visitsByRef
+      return action.payload.visitsByRef
     case resetUserData.type:
       return {}
     default:

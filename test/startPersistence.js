@@ -1,18 +1,6 @@
-import { createVisit } from '../src/logbook/visit'
 import { createAppStore, createPersistence, selectVisits } from '../src/store'
 import { createFakeServices } from './fakes'
-
-const FIRST_VISIT_MS = Date.parse('2026-06-01T00:00:00Z')
-
-/** A visit whose id is `visit-<index>`. Visits sort in the order of their indexes. */
-export function createIndexedVisit(index, fields) {
-  const at = FIRST_VISIT_MS + index * 60_000
-  return createVisit({ id: `visit-${index}`, ref: 'SP28', at, ...fields })
-}
-
-export function createIndexedVisits(count, firstIndex = 0) {
-  return Array.from({ length: count }, (_, offset) => createIndexedVisit(firstIndex + offset))
-}
+import { createMemoryStorage } from './fakes/memoryStorage'
 
 export function listKeys(storage, kind) {
   return Object.keys(storage.entries).filter(key => key.startsWith(`v1:${kind}:`))
@@ -60,4 +48,9 @@ export async function startPersistenceWith(...actions) {
   const session = await startPersistence()
   await session.dispatchActions(...actions)
   return session
+}
+
+/** Starts a session on a storage that already holds `entries`: { [key]: text }. */
+export function startWithEntries(entries) {
+  return startPersistence({ storage: createMemoryStorage(entries) })
 }

@@ -37,6 +37,13 @@ export async function startRuntime({
   return { runtime, store, ...services }
 }
 
+/** Starts a runtime with watching on, and emits fixes at `position` for `durationSec`. */
+export async function startWatchAt(position, { durationSec, ...options }) {
+  const app = await startRuntime({ isWatching: true, ...options })
+  await app.location.emitFixes(position, { durationSec })
+  return app
+}
+
 /** Ends a runtime as process death does, with no flush, and starts another on the same phone. */
 export function restartRuntime({ runtime, clock, permissions, storage }, options) {
   runtime.stop()

@@ -19,10 +19,13 @@ import { resolvePosition } from './resolvePosition'
 const ROCKALL = { lat: 57.596, lon: -13.687 }
 
 // Whole microdegrees are spread evenly, whereas fc.double favours values near zero.
-function generatePositions({ west, south, east, north }) {
-  const generateDegrees = (min, max) =>
+function createPositionArbitrary({ west, south, east, north }) {
+  const createDegreesArbitrary = (min, max) =>
     fc.noBias(fc.integer({ min: min * 1e6, max: max * 1e6 })).map(value => value / 1e6)
-  return fc.record({ lat: generateDegrees(south, north), lon: generateDegrees(west, east) })
+  return fc.record({
+    lat: createDegreesArbitrary(south, north),
+    lon: createDegreesArbitrary(west, east)
+  })
 }
 
 describe('resolvePosition on land', () => {
@@ -34,7 +37,7 @@ describe('resolvePosition on land', () => {
     ['Hirta', 57.815, -8.59, 'NF09', 'Scotland', 'Na h-Eileanan Siar'],
     ['the Mull of Kintyre', 55.311, -5.79, 'NR50', 'Scotland', 'Argyll and Bute'],
     ['Ramsey', 54.321, -4.385, 'SC49', 'Isle of Man', 'Isle of Man'],
-    ['Omagh', 54.6, -7.3, 'H47', 'Northern Ireland', 'County Tyrone'],
+    ['Omagh', 54.595, -7.312, 'H47', 'Northern Ireland', 'County Tyrone'],
     ['Clevedon Pill', 51.428, -2.872, 'ST37', 'England', 'Somerset'],
     ['Steep Holm', 51.3395, -3.109, 'ST26', 'England', 'Somerset'],
     ['Rathlin', 55.298, -6.2, 'D15', 'Northern Ireland', 'County Antrim'],
@@ -189,7 +192,7 @@ describe('resolvePosition anywhere', () => {
   it.each([
     [
       'any coordinate on Earth',
-      generatePositions({ west: -180, south: -90, east: 180, north: 90 })
+      createPositionArbitrary({ west: -180, south: -90, east: 180, north: 90 })
     ],
     ['any pair of numbers', fc.record({ lat: fc.double(), lon: fc.double() })]
   ])('gives %s a status', (_description, positions) => {
@@ -200,7 +203,7 @@ describe('resolvePosition anywhere', () => {
   })
 
   it('returns only references that parseReference accepts', () => {
-    const results = generatePositions({ west: -15, south: 48, east: 5, north: 62 })
+    const results = createPositionArbitrary({ west: -15, south: 48, east: 5, north: 62 })
       .map(resolvePosition)
       .filter(result => result.ref !== null)
     const property = fc.property(results, ({ ref, system }) => {

@@ -1,16 +1,14 @@
+import { createVisitsByRef } from '../../test/visits'
 import { insertVisits } from '../store/visits/visitsByRef'
 import { countSquaresByRegion, listLoggedSquares, sortLoggedSquares } from './loggedSquares'
 import { createVisit } from './visit'
 
-const VISITS_BY_REF = insertVisits(
-  {},
-  [
-    { ref: 'SY78', at: '2027-01-04T10:00:00Z' },
-    { ref: 'ST59', at: '2027-01-02T10:00:00Z', country: 'Wales' },
-    { ref: 'ST59', at: '2027-01-06T10:00:00Z', country: 'England', type: 'activated' },
-    { ref: 'SY68', at: '2027-01-04T10:00:00Z' },
-    { ref: 'J37', at: '2027-01-03T10:00:00Z' }
-  ].map(createVisit)
+const VISITS_BY_REF = createVisitsByRef(
+  { ref: 'SY78', at: '2027-01-04T10:00:00Z' },
+  { ref: 'ST59', at: '2027-01-02T10:00:00Z', country: 'Wales' },
+  { ref: 'ST59', at: '2027-01-06T10:00:00Z', country: 'England', type: 'activated' },
+  { ref: 'SY68', at: '2027-01-04T10:00:00Z' },
+  { ref: 'J37', at: '2027-01-03T10:00:00Z' }
 )
 const LOGGED_SQUARES = listLoggedSquares(VISITS_BY_REF)
 

@@ -1,14 +1,5 @@
+import { createVisitsByRef } from '../../test/visits'
 import { getProgress, listGroupProgress } from './progress'
-import { createVisit } from './visit'
-
-function createVisitsByRef(...visitFields) {
-  const visitsByRef = {}
-  for (const fields of visitFields) {
-    visitsByRef[fields.ref] ??= []
-    visitsByRef[fields.ref].push(createVisit({ at: '2027-01-06T14:05:00Z', ...fields }))
-  }
-  return visitsByRef
-}
 
 function findGroup(visitsByRef, kind, name) {
   return listGroupProgress(visitsByRef, kind).find(group => group.name === name)

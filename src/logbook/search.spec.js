@@ -2,21 +2,18 @@ import fc from 'fast-check'
 
 import { createSampleVisits } from '../../dev/sampleVisits'
 import { PROPERTY_OPTIONS } from '../../test/propertyOptions'
+import { createVisitsByRef } from '../../test/visits'
 import { insertVisits } from '../store/visits/visitsByRef'
 import { listLoggedSquares, SORT_ORDERS, sortLoggedSquares } from './loggedSquares'
 import { listMatchingSquares, searchLogbook } from './search'
-import { createVisit } from './visit'
 
-const VISITS_BY_REF = insertVisits(
-  {},
-  [
-    { ref: 'SK02', at: '2027-01-05T10:00:00Z' },
-    { ref: 'SY78', at: '2027-01-01T10:00:00Z' },
-    { ref: 'SY78', at: '2027-01-03T10:00:00Z', type: 'activated' },
-    { ref: 'SY68', at: '2027-01-02T10:00:00Z' },
-    { ref: 'ST59', at: '2027-01-04T10:00:00Z', country: 'Wales' },
-    { ref: 'ST59', at: '2027-01-06T10:00:00Z', country: 'England' }
-  ].map(createVisit)
+const VISITS_BY_REF = createVisitsByRef(
+  { ref: 'SK02', at: '2027-01-05T10:00:00Z' },
+  { ref: 'SY78', at: '2027-01-01T10:00:00Z' },
+  { ref: 'SY78', at: '2027-01-03T10:00:00Z', type: 'activated' },
+  { ref: 'SY68', at: '2027-01-02T10:00:00Z' },
+  { ref: 'ST59', at: '2027-01-04T10:00:00Z', country: 'Wales' },
+  { ref: 'ST59', at: '2027-01-06T10:00:00Z', country: 'England' }
 )
 const LOGGED_SQUARES = listLoggedSquares(VISITS_BY_REF)
 

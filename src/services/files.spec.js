@@ -81,8 +81,13 @@ describe('pickFile', () => {
     return file.readText()
   }
 
-  it('returns the name and size without copying the file', async () => {
+  it('returns the name and size', async () => {
     expect(await files.pickFile()).toMatchObject({ name: 'log.csv', sizeBytes: 9 })
+  })
+
+  it('does not copy the file until it is read', async () => {
+    await files.pickFile()
+
     expect(RNDocumentPicker.keepLocalCopy).not.toHaveBeenCalled()
   })
 
@@ -98,10 +103,15 @@ describe('pickFile', () => {
     await expect(files.pickFile()).rejects.toThrow('No activity found')
   })
 
-  it('reads the text from the decoded path of the local copy', async () => {
+  it('reads the text of the file', async () => {
     BlobUtil.readFile.mockResolvedValue('ref\r\nSP28')
 
     expect(await readPickedFile()).toBe('ref\r\nSP28')
+  })
+
+  it('reads from the decoded path of the local copy', async () => {
+    await readPickedFile()
+
     expect(BlobUtil.readFile.mock.calls).toEqual([['/app cache/1f3a/import.csv', 'utf8', false]])
   })
 

@@ -38,19 +38,27 @@ it('rejects when the system refuses the notification', async () => {
 })
 
 describePlatform('android', () => {
-  it.each([
+  describe.each([
     { channelId: 'soundAndVibration', hasSound: true, hasVibration: true, sound: 'default' },
     { channelId: 'sound', hasSound: true, hasVibration: false, sound: 'default' },
     { channelId: 'vibration', hasSound: false, hasVibration: true, sound: undefined },
     { channelId: 'silent', hasSound: false, hasVibration: false, sound: undefined }
-  ])('creates and uses the channel $channelId', async ({ channelId, sound, ...style }) => {
-    const notification = await showAlert(style)
+  ])('the channel $channelId', ({ channelId, sound, ...style }) => {
+    it('is used for its style of alert', async () => {
+      expect((await showAlert(style)).android.channelId).toBe(channelId)
+    })
 
-    const [channel] = NotifeeApiModule.createChannel.mock.lastCall
-    expect(notification.android.channelId).toBe(channelId)
-    expect(channel).toMatchObject({ id: channelId, vibration: style.hasVibration })
-    expect(channel.sound).toBe(sound)
-    expect(i18n.exists(`notifications.channels.${channelId}`)).toBe(true)
+    it('is created with that style', async () => {
+      await showAlert(style)
+
+      const [channel] = NotifeeApiModule.createChannel.mock.lastCall
+      expect(channel).toMatchObject({ id: channelId, vibration: style.hasVibration })
+      expect(channel.sound).toBe(sound)
+    })
+
+    it('has a name for the system settings', () => {
+      expect(i18n.exists(`notifications.channels.${channelId}`)).toBe(true)
+    })
   })
 
   it('opens the app on a tap', async () => {

@@ -7,9 +7,14 @@ import { createSpeechService } from './speech'
 const { TextToSpeech } = NativeModules
 const speech = createSpeechService()
 
-it('speaks the text and resolves to true', async () => {
-  expect(await speech.speakText('Sierra Papa Two Eight')).toBe(true)
+it('speaks the text', async () => {
+  await speech.speakText('Sierra Papa Two Eight')
+
   expect(TextToSpeech.speak).toHaveBeenCalledWith('Sierra Papa Two Eight', {})
+})
+
+it('resolves to true when the engine accepts the text', async () => {
+  expect(await speech.speakText('Sierra')).toBe(true)
 })
 
 it('resolves to false when the engine rejects', async () => {

@@ -81,10 +81,15 @@ describePlatform('android', () => {
     expect(NotifeeApiModule.stopForegroundService).toHaveBeenCalledTimes(1)
   })
 
-  it('keeps the runner pending until the service is stopped', async () => {
+  it('keeps the runner pending while the service runs', async () => {
+    await watchNotification.start(CONTENT)
+
+    expect(await startRunner()).not.toHaveBeenCalled()
+  })
+
+  it('finishes the runner when the service is stopped', async () => {
     await watchNotification.start(CONTENT)
     const onFinish = await startRunner()
-    expect(onFinish).not.toHaveBeenCalled()
 
     await watchNotification.stop()
     await flushPromises()

@@ -1,12 +1,10 @@
 import { COVENTRY, MERIDEN, NORTH_SEA } from '../../test/positions'
-import { restartRuntime, startRuntime } from '../../test/startRuntime'
+import { restartRuntime, startRuntime, startWatchAt } from '../../test/startRuntime'
 import { createVisit } from '../logbook'
 import { clearAllData, selectNewSquareAlert } from '../store'
 
-async function enterCoventry(options) {
-  const app = await startRuntime({ isWatching: true, ...options })
-  await app.location.emitFixes(COVENTRY, { durationSec: 20 })
-  return app
+function enterCoventry(options) {
+  return startWatchAt(COVENTRY, { durationSec: 20, ...options })
 }
 
 describe('the new-square notification', () => {

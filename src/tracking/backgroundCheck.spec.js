@@ -1,13 +1,12 @@
 import { MERIDEN } from '../../test/positions'
-import { restartRuntime, startRuntime } from '../../test/startRuntime'
+import { restartRuntime, startRuntime, startWatchAt } from '../../test/startRuntime'
 import { selectLive, selectVisits, setWatching } from '../store'
 import { HOUR_MS } from '../tools'
 
 const STOPPED_ALERT = { title: 'Watching has stopped' }
 
 async function lockScreenDuringDwell(options) {
-  const app = await startRuntime({ isWatching: true, ...options })
-  await app.location.emitFixes(MERIDEN, { durationSec: 5 })
+  const app = await startWatchAt(MERIDEN, { durationSec: 5, ...options })
   app.appState.setForeground(false)
   return app
 }

@@ -11,7 +11,7 @@ import {
   PARIS,
   SEDBURY
 } from '../../test/positions'
-import { restartRuntime, startRuntime } from '../../test/startRuntime'
+import { restartRuntime, startRuntime, startWatchAt } from '../../test/startRuntime'
 import { createVisit } from '../logbook'
 import {
   clearAllData,
@@ -26,10 +26,8 @@ function listLoggedRefs(store) {
   return selectVisits(store.getState()).map(visit => visit.ref)
 }
 
-async function startInMeriden(options) {
-  const app = await startRuntime({ isWatching: true, ...options })
-  await app.location.emitFixes(MERIDEN, { durationSec: 25 })
-  return app
+function startInMeriden(options) {
+  return startWatchAt(MERIDEN, { durationSec: 25, ...options })
 }
 
 describe('auto-log', () => {

@@ -1,11 +1,10 @@
 import { COVENTRY, DUBLIN, MERIDEN, NORTH_SEA, OFFSHORE_CROMER } from '../../test/positions'
-import { restartRuntime, startRuntime } from '../../test/startRuntime'
+import { restartRuntime, startRuntime, startWatchAt } from '../../test/startRuntime'
 import { clearAllData } from '../store'
 
 /** Resolves with the screen locked and the widget's records emptied. */
 async function parkInMeriden() {
-  const app = await startRuntime({ isWatching: true })
-  await app.location.emitFixes(MERIDEN, { durationSec: 30 })
+  const app = await startWatchAt(MERIDEN, { durationSec: 30 })
   app.appState.setForeground(false)
   Object.assign(app.widget, { snapshots: [], reloadCount: 0 })
   return app

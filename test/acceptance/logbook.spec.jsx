@@ -9,7 +9,7 @@ const VISITS = [
   { ref: 'SY78', at: '2027-01-04T10:00:00Z' }
 ].map(createVisit)
 
-it('check 9: deleting the only visit to a square removes it from the Logbook', async () => {
+it('acceptance check 9: deleting a square’s only visit removes it from the Logbook', async () => {
   await renderApp({ visits: VISITS })
   await openTab('Logbook')
   await pressButton(/^Juliett Three Seven/)
@@ -21,7 +21,7 @@ it('check 9: deleting the only visit to a square removes it from the Logbook', a
   expect(listLogbookRefs()).toEqual(['SY78', 'SY68'])
 })
 
-it('check 10: searching by a region lists only the squares of that region', async () => {
+it('acceptance check 10: searching by a region lists only its squares', async () => {
   await renderApp({ visits: VISITS })
   await openTab('Logbook')
 

@@ -12,19 +12,16 @@ import {
 } from '../../src/store'
 import { DAY_MS } from '../../src/tools'
 import { logCurrentSquare } from '../../src/tracking'
+import { pickItem } from '../pickItem'
 import * as POSITIONS from '../positions'
-import { listVisitIds, NO_STORAGE_FAULTS, repairStorage, restartProcess } from './simulation'
+import { clearStorageFaults, listVisitIds, NO_STORAGE_FAULTS, restartProcess } from './simulation'
 
 const FIX_INTERVAL_MS = 15 * 1000
 
 const CORRUPTIONS = {
   truncated: text => text.slice(0, Math.floor(text.length * 0.7)),
-  garbage: () => '\u0000\ufffd',
+  binary: () => '\u0000\ufffd',
   wrongType: () => 'null'
-}
-
-function pickItem(items, index) {
-  return items[index % items.length]
 }
 
 async function emitFixes({ clock, runtime }, { positionName, accuracyM, fixCount }) {
@@ -171,7 +168,7 @@ const commandArbitrary = fc.oneof(
   defineCommand(2, changeClock, fc.constantFrom(DAY_MS, -DAY_MS, 30_000, -30_000, -400 * DAY_MS)),
   defineCommand(3, setStorageFault, fc.constantFrom(...Object.keys(NO_STORAGE_FAULTS))),
   defineCommand(2, makeKeyUnreadable, indexArbitrary),
-  defineCommand(5, repairStorage),
+  defineCommand(5, clearStorageFaults),
   defineCommand(
     1,
     restartWithCorruptValue,

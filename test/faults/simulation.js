@@ -11,7 +11,7 @@ export const NO_STORAGE_FAULTS = {
   shouldFailRemovals: false
 }
 
-export function repairStorage({ storage }) {
+export function clearStorageFaults({ storage }) {
   Object.assign(storage, NO_STORAGE_FAULTS, { unreadableKeys: new Set() })
 }
 
@@ -19,7 +19,7 @@ export function listVisitIds(storedText) {
   return Array.from(storedText.matchAll(/"id":"([^"]+)"/g), match => match[1])
 }
 
-/** What was done to the app and what it did, recorded outside it, for the invariants to judge. */
+/** What was done to the app and what it did, recorded outside it, as input to the invariants. */
 function createHistory() {
   return {
     seenVisitsById: new Map(),
@@ -124,7 +124,7 @@ export async function runSimulation(commands) {
   }
 
   Object.assign(simulation, noWriteFaults)
-  repairStorage(simulation)
+  clearStorageFaults(simulation)
   await clock.advanceTime(SETTLE_DURATION_MS)
   const visitsBeforeRestart = selectVisits(simulation.runtime.store.getState())
   await restartProcess(simulation)

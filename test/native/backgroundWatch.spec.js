@@ -16,26 +16,41 @@ async function loadStoredVisits() {
   return selectVisits(store.getState())
 }
 
-it('follows native location events to a stored visit, a notification and the widget', async () => {
-  jest.setSystemTime(Date.UTC(2027, 0, 6, 14, 5))
-  await bootEntryPoint()
-  await setAppState('background')
+describe('native location events in the background', () => {
+  // index.js loads once in a file, and the mocks are reset before each test.
+  const outcome = {}
 
-  await emitNativePosition(MERIDEN)
-  await jest.advanceTimersByTimeAsync(INTERVAL_MS)
-  await emitNativePosition(MERIDEN)
-  await jest.advanceTimersByTimeAsync(INTERVAL_MS)
-  await emitNativePosition(MERIDEN)
+  beforeAll(async () => {
+    jest.setSystemTime(Date.UTC(2027, 0, 6, 14, 5))
+    await bootEntryPoint()
+    await setAppState('background')
 
-  expect(await loadStoredVisits()).toMatchObject([{ ref: 'SP28', source: 'auto' }])
-  expect(NotifeeApiModule.displayNotification).toHaveBeenCalledWith(
-    expect.objectContaining({ title: 'New square: SP28' })
-  )
-  expect(JSON.parse(WidgetBridge.saveSnapshot.mock.lastCall[0])).toEqual({
-    ref: 'SP28',
-    status: 'valid',
-    statusLabel: 'Valid',
-    fixTimeMs: Date.UTC(2027, 0, 6, 14, 5, 30),
-    isStale: false
+    await emitNativePosition(MERIDEN)
+    await jest.advanceTimersByTimeAsync(INTERVAL_MS)
+    await emitNativePosition(MERIDEN)
+    await jest.advanceTimersByTimeAsync(INTERVAL_MS)
+    await emitNativePosition(MERIDEN)
+
+    outcome.storedVisits = await loadStoredVisits()
+    outcome.titles = NotifeeApiModule.displayNotification.mock.calls.map(([{ title }]) => title)
+    outcome.snapshot = JSON.parse(WidgetBridge.saveSnapshot.mock.lastCall[0])
+  })
+
+  it('store a visit', () => {
+    expect(outcome.storedVisits).toMatchObject([{ ref: 'SP28', source: 'auto' }])
+  })
+
+  it('post a notification', () => {
+    expect(outcome.titles).toContain('New square: SP28')
+  })
+
+  it('update the widget', () => {
+    expect(outcome.snapshot).toEqual({
+      ref: 'SP28',
+      status: 'valid',
+      statusLabel: 'Valid',
+      fixTimeMs: Date.UTC(2027, 0, 6, 14, 5, 30),
+      isStale: false
+    })
   })
 })

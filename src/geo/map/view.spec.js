@@ -7,7 +7,7 @@ function createViewAt(system, position, metresPerDp = 100) {
   return createView({ centre, metresPerDp, width: 400, height: 200 })
 }
 
-function expectPoint(x, y) {
+function createPointMatcher(x, y) {
   return { x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) }
 }
 
@@ -17,7 +17,7 @@ it('puts east to the right of the centre, and north above it', () => {
 
   const point = applyTransform(view.transforms.OSGB, { easting: 430000, northing: 287000 })
 
-  expect(point).toEqual(expectPoint(250, 80))
+  expect(point).toEqual(createPointMatcher(250, 80))
 })
 
 it('converts a point back to its position', () => {
@@ -40,7 +40,7 @@ it.each([
 
     const point = applyTransform(view.transforms[system], projectToGrid(system, position))
 
-    expect(point).toEqual(expectPoint(x, y))
+    expect(point).toEqual(createPointMatcher(x, y))
   }
 )
 

@@ -5,28 +5,28 @@ import { formatCoordinates, parseCoordinates } from './coordinates'
 
 describe('parseCoordinates', () => {
   it.each([
-    '52.4376, -1.6478',
-    '52.4376,-1.6478',
-    '52.4376 -1.6478',
-    '+52.4376\t−1.6478',
-    '(52.4376, –1.6478)',
-    '52.4376° N, 1.6478° W',
-    '52.4376º, -1.6478º',
-    '52.4376n 1.6478w',
-    'N52.4376 W1.6478',
-    '1.6478W 52.4376N',
-    '52,4376; -1,6478',
-    '52,4376, -1,6478',
-    'Lat: 52.4376 Long: -1.6478',
-    'geo:52.4376,-1.6478',
-    'N 52° 26.256 W 001° 38.868',
-    `52°26'15.4"N 1°38'52.1"W`,
-    '52°26′15.4″N 1°38′52.1″W',
-    '52 26 15.4, -1 38 52.1'
+    '52.4412, -1.6534',
+    '52.4412,-1.6534',
+    '52.4412 -1.6534',
+    '+52.4412\t−1.6534',
+    '(52.4412, –1.6534)',
+    '52.4412° N, 1.6534° W',
+    '52.4412º, -1.6534º',
+    '52.4412n 1.6534w',
+    'N52.4412 W1.6534',
+    '1.6534W 52.4412N',
+    '52,4412; -1,6534',
+    '52,4412, -1,6534',
+    'Lat: 52.4412 Long: -1.6534',
+    'geo:52.4412,-1.6534',
+    'N 52° 26.472 W 001° 39.204',
+    `52°26'28.3"N 1°39'12.2"W`,
+    '52°26′28.3″N 1°39′12.2″W',
+    '52 26 28.3, -1 39 12.2'
   ])('reads %p', text => {
     expect(parseCoordinates(text)).toEqual({
-      lat: expect.closeTo(52.4376, 4),
-      lon: expect.closeTo(-1.6478, 4)
+      lat: expect.closeTo(52.4412, 4),
+      lon: expect.closeTo(-1.6534, 4)
     })
   })
 
@@ -40,10 +40,10 @@ describe('parseCoordinates', () => {
 
   it.each([
     '',
-    '52.4376',
-    '52.4376N 1.6478',
-    '52.4376N 1.6478S',
-    '52.4376W 1.6478W',
+    '52.4412',
+    '52.4412N 1.6534',
+    '52.4412N 1.6534S',
+    '52.4412W 1.6534W',
     '91, 0',
     '52, 181',
     '52 60 N 1 38 W',
@@ -57,10 +57,10 @@ describe('parseCoordinates', () => {
   })
 
   it('reads what formatCoordinates writes', () => {
-    const createDegrees = max => fc.double({ min: -max, max, noNaN: true })
+    const createDegreesArbitrary = max => fc.double({ min: -max, max, noNaN: true })
 
     fc.assert(
-      fc.property(createDegrees(90), createDegrees(180), (lat, lon) => {
+      fc.property(createDegreesArbitrary(90), createDegreesArbitrary(180), (lat, lon) => {
         expect(parseCoordinates(formatCoordinates({ lat, lon }))).toEqual({
           lat: expect.closeTo(lat, 3),
           lon: expect.closeTo(lon, 3)

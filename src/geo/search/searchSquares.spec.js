@@ -97,8 +97,8 @@ describe('searchSquares with a grid reference', () => {
 
 describe('searchSquares with coordinates', () => {
   it('gives the square and the position', () => {
-    expect(searchSquares('52.4376, -1.6478')).toMatchObject([
-      { ref: 'SP28', kind: 'coordinates', position: { lat: 52.4376, lon: -1.6478 } }
+    expect(searchSquares('52.4412, -1.6534')).toMatchObject([
+      { ref: 'SP28', kind: 'coordinates', position: { lat: 52.4412, lon: -1.6534 } }
     ])
   })
 
@@ -177,7 +177,7 @@ describe('classifyUnmatchedQuery', () => {
     ['TA9', 'reference'],
     ['SP 890 0', 'gridReference'],
     ['IO80', 'locator'],
-    ['52.4376,', 'coordinates'],
+    ['52.4412,', 'coordinates'],
     ['53.345, -6.265', 'roi'],
     ['JN18eu', 'outside'],
     ['ZZ9', 'unknown']
@@ -189,8 +189,8 @@ describe('classifyUnmatchedQuery', () => {
     'OV00',
     'SP 890 089',
     'NT0816416287',
-    '52.4376, -1.6478',
-    'N 52° 26.256 W 001° 38.868',
+    '52.4412, -1.6534',
+    'N 52° 26.472 W 001° 39.204',
     'IO80uq25',
     'Saint Albans',
     'Weston-super-Mare'

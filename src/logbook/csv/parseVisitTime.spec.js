@@ -2,7 +2,7 @@ import { parseVisitTime } from './parseVisitTime'
 
 const NOW_MS = Date.UTC(2027, 11, 31, 12)
 
-function parseAt(dateCell, timeCell = '') {
+function parseToIsoTime(dateCell, timeCell = '') {
   return new Date(parseVisitTime(dateCell, timeCell, NOW_MS).timeMs).toISOString()
 }
 
@@ -22,7 +22,7 @@ describe('parseVisitTime', () => {
     'Jan 6, 2027',
     'Wednesday, 6 January 2027'
   ])('reads %s as the start of 6 January 2027', dateCell => {
-    expect(parseAt(dateCell)).toBe('2027-01-06T00:00:00.000Z')
+    expect(parseToIsoTime(dateCell)).toBe('2027-01-06T00:00:00.000Z')
   })
 
   it.each([
@@ -39,7 +39,7 @@ describe('parseVisitTime', () => {
     '6 Jan 2027 14:05 GMT',
     '6 Jan 2027 15:05 BST'
   ])('reads %s as 14:05 UTC', dateCell => {
-    expect(parseAt(dateCell)).toBe('2027-01-06T14:05:00.000Z')
+    expect(parseToIsoTime(dateCell)).toBe('2027-01-06T14:05:00.000Z')
   })
 
   it.each([
@@ -52,7 +52,7 @@ describe('parseVisitTime', () => {
     ['6 Sept 69', '1969-09-06T00:00:00.000Z'],
     ['2027-12-31 12:05', '2027-12-31T12:05:00.000Z']
   ])('reads %s as %s', (dateCell, expectedAt) => {
-    expect(parseAt(dateCell)).toBe(expectedAt)
+    expect(parseToIsoTime(dateCell)).toBe(expectedAt)
   })
 
   it.each([
@@ -62,7 +62,7 @@ describe('parseVisitTime', () => {
     ['06/01/2027 00:00', '2:05 pm', '2027-01-06T14:05:00.000Z'],
     ['06/01/2027 14:05:30', '14:05', '2027-01-06T14:05:30.000Z']
   ])('combines the date %s and the time %s', (dateCell, timeCell, expectedAt) => {
-    expect(parseAt(dateCell, timeCell)).toBe(expectedAt)
+    expect(parseToIsoTime(dateCell, timeCell)).toBe(expectedAt)
   })
 
   it.each([
@@ -89,7 +89,7 @@ describe('parseVisitTime', () => {
     ['2027-01-06 14:05 CET', '', 'unknownZone'],
     ['2027-01-06 14:05', '15:05', 'conflictingTimes']
   ])('rejects the date %j with the time %j as %s', (dateCell, timeCell, code) => {
-    expect(() => parseAt(dateCell, timeCell)).toThrow(expect.objectContaining({ code }))
+    expect(() => parseToIsoTime(dateCell, timeCell)).toThrow(expect.objectContaining({ code }))
   })
 
   it.each([

@@ -2,8 +2,8 @@ import { createVisit } from '../visit'
 import { parseVisitsCsv } from './parseVisitsCsv'
 
 const HEADER = 'Square,Date,Notes\n'
-const GOOD_ROW = 'SK12,2027-01-06,\n'
-const BAD_ROW = 'ZZ99,2027-01-06,\n'
+const VALID_ROW = 'SK12,2027-01-06,\n'
+const INVALID_ROW = 'ZZ99,2027-01-06,\n'
 
 function listErrorLines(text) {
   return parseVisitsCsv(text).errors.map(({ line }) => line)
@@ -55,19 +55,19 @@ describe('the layout of a file', () => {
 
 describe('a rejected row', () => {
   it.each(['\n', '\r\n', '\r'])('has its physical line number when lines end in %j', newline => {
-    const text = `Title\n\n${HEADER}SK12,2027-01-06,"one\ntwo"\n\n${BAD_ROW}`
+    const text = `Title\n\n${HEADER}SK12,2027-01-06,"one\ntwo"\n\n${INVALID_ROW}`
 
     expect(listErrorLines(text.replace(/\n/g, newline))).toEqual([7])
   })
 
   it('has its physical line number late in a long file', () => {
-    const text = HEADER + 'SK12,2027-01-06,"one\ntwo\nthree"\n'.repeat(1000) + BAD_ROW
+    const text = HEADER + 'SK12,2027-01-06,"one\ntwo\nthree"\n'.repeat(1000) + INVALID_ROW
 
     expect(listErrorLines(text)).toEqual([3002])
   })
 
   it('has its physical line number after a cell of 10,000 lines', () => {
-    const text = `Square,Date,Extra\nSK12,2027-01-06,"${'x\n'.repeat(9999)}"\n${BAD_ROW}`
+    const text = `Square,Date,Extra\nSK12,2027-01-06,"${'x\n'.repeat(9999)}"\n${INVALID_ROW}`
 
     expect(listErrorLines(text)).toEqual([10_002])
   })
@@ -82,7 +82,7 @@ describe('a rejected row', () => {
   })
 
   it('with a quote that never closes leaves a long file intact', () => {
-    const text = `${HEADER}SK12,2027-01-06,"unclosed\n${GOOD_ROW.repeat(2000)}`
+    const text = `${HEADER}SK12,2027-01-06,"unclosed\n${VALID_ROW.repeat(2000)}`
 
     expect(parseVisitsCsv(text).visits).toHaveLength(2000)
   })
@@ -100,7 +100,7 @@ describe('a rejected row', () => {
   })
 
   it('is one dated after nowMs', () => {
-    const { errors } = parseVisitsCsv(HEADER + GOOD_ROW, { nowMs: Date.UTC(2027, 0, 5) })
+    const { errors } = parseVisitsCsv(HEADER + VALID_ROW, { nowMs: Date.UTC(2027, 0, 5) })
 
     expect(errors).toMatchObject([{ line: 2, code: 'futureDate' }])
   })
@@ -125,21 +125,21 @@ describe('the last row of an export', () => {
 describe('a whole file', () => {
   it.each([
     ['is empty', '\uFEFF\r\n', 'emptyFile'],
-    ['has no header', GOOD_ROW, 'noHeader'],
-    ['has no square column', `Grid,Date\n${GOOD_ROW}`, 'noSquareColumn'],
-    ['has no date column', `Square,When\n${GOOD_ROW}`, 'noDateColumn'],
-    ['has two date columns', `Square,Date,date\n${GOOD_ROW}`, 'repeatedColumn'],
-    ['has a second, different header', `${HEADER}${GOOD_ROW}Square,Date,Type`, 'secondHeader'],
+    ['has no header', VALID_ROW, 'noHeader'],
+    ['has no square column', `Grid,Date\n${VALID_ROW}`, 'noSquareColumn'],
+    ['has no date column', `Square,When\n${VALID_ROW}`, 'noDateColumn'],
+    ['has two date columns', `Square,Date,date\n${VALID_ROW}`, 'repeatedColumn'],
+    ['has a second, different header', `${HEADER}${VALID_ROW}Square,Date,Type`, 'secondHeader'],
     ['is UTF-16', Buffer.from(`\uFEFF${HEADER}`, 'utf16le').toString('utf8'), 'notUtf8'],
     ['is a workbook', 'PK\x03\x04\x14\0\x06\0', 'notUtf8'],
     ['is over 25 MB', HEADER.padEnd(25_000_001), 'fileTooLarge'],
-    ['has 100,001 rows', HEADER + GOOD_ROW.repeat(100_001), 'tooManyRows'],
+    ['has 100,001 rows', HEADER + VALID_ROW.repeat(100_001), 'tooManyRows'],
     [
       'has 100,001 rows after a stray quote',
-      `${HEADER}6" ${GOOD_ROW.repeat(100_001)}`,
+      `${HEADER}6" ${VALID_ROW.repeat(100_001)}`,
       'tooManyRows'
     ],
-    ['has a month-first date beside a bad square', `${HEADER}ZZ99,1/13/26,`, 'monthFirstDate']
+    ['has a month-first date beside an invalid square', `${HEADER}ZZ99,1/13/26,`, 'monthFirstDate']
   ])('is refused when it %s', (description, text, code) => {
     expect(parseVisitsCsv(text)).toMatchObject({ isRefused: true, visits: [], errors: [{ code }] })
   })
@@ -156,19 +156,23 @@ describe('a whole file', () => {
   })
 
   it('is accepted with 100,000 rows on more than 100,000 lines', () => {
-    const text = `${HEADER}\n\nSK12,2027-01-06,"one\ntwo"\n${GOOD_ROW.repeat(99_999)}`
+    const text = `${HEADER}\n\nSK12,2027-01-06,"one\ntwo"\n${VALID_ROW.repeat(99_999)}`
 
     expect(parseVisitsCsv(text).visits).toHaveLength(100_000)
   })
 })
 
 describe('the summary', () => {
-  it('gives the time range and square count of the new visits', () => {
-    const text = `${HEADER}SK12,2 Jan 2026\nSK13,3 Jan 2026\nSK12,1 Jan 2026\nZZ99,1 Jan 2020`
+  const TEXT = `${HEADER}SK12,2 Jan 2026\nSK13,3 Jan 2026\nSK12,1 Jan 2026\nZZ99,1 Jan 2020`
 
-    expect(parseVisitsCsv(text)).toMatchObject({
-      squareCount: 2,
-      timeRange: { firstAt: '2026-01-01T00:00:00.000Z', lastAt: '2026-01-03T00:00:00.000Z' }
+  it('counts the squares of the new visits', () => {
+    expect(parseVisitsCsv(TEXT).squareCount).toBe(2)
+  })
+
+  it('gives the time range of the new visits', () => {
+    expect(parseVisitsCsv(TEXT).timeRange).toEqual({
+      firstAt: '2026-01-01T00:00:00.000Z',
+      lastAt: '2026-01-03T00:00:00.000Z'
     })
   })
 

@@ -7,7 +7,7 @@ import { formatVisitsCsv } from './formatVisitsCsv'
 import { parseVisitsCsv } from './parseVisitsCsv'
 
 const AT = '2027-01-06T14:05:00.000Z'
-const AWKWARD_TEXTS = [
+const SPECIAL_TEXTS = [
   ...'"\',;|\t\r\n =+-@\uFEFFé📻',
   '\r\n',
   '""',
@@ -21,25 +21,27 @@ const SQUARE_COUNTRIES = listValidSquares().flatMap(({ ref, countries }) =>
 )
 
 // Adding 0 turns -0, which storage does not keep either, into 0.
-function generateNumber(min, max) {
+function createNumberArbitrary(min, max) {
   return fc.double({ min, max, noNaN: true }).map(number => number + 0)
 }
 
 const notesArbitrary = fc.oneof(
-  fc.string({ unit: fc.constantFrom(...AWKWARD_TEXTS) }),
-  fc.string({ unit: fc.constantFrom(...AWKWARD_TEXTS), maxLength: 40, size: 'max' }),
+  fc.string({ unit: fc.constantFrom(...SPECIAL_TEXTS) }),
+  fc.string({ unit: fc.constantFrom(...SPECIAL_TEXTS), maxLength: 40, size: 'max' }),
   fc.string({ unit: 'binary' }).filter(notes => !notes.includes('\uFFFD'))
 )
 
 const visitArbitrary = fc
   .tuple(
     fc.constantFrom(...SQUARE_COUNTRIES),
-    fc.option(fc.record({ lat: generateNumber(-90, 90), lon: generateNumber(-180, 180) })),
+    fc.option(
+      fc.record({ lat: createNumberArbitrary(-90, 90), lon: createNumberArbitrary(-180, 180) })
+    ),
     fc.record({
       at: fc.integer({ min: Date.UTC(1969, 0, 1), max: Date.UTC(2027, 0, 6) }),
       type: fc.constantFrom(...VISIT_TYPES),
       source: fc.constantFrom('auto', 'manual'),
-      accuracyM: fc.option(generateNumber(0, 5000)),
+      accuracyM: fc.option(createNumberArbitrary(0, 5000)),
       notes: notesArbitrary
     })
   )

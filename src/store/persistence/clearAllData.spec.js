@@ -7,15 +7,15 @@ import {
   selectStorageHealth,
   selectToast
 } from '..'
-import { createMemoryStorage } from '../../../test/fakes/memoryStorage'
 import STORED_ENTRIES from '../../../test/fixtures/storageSchema1.json'
-import { createIndexedVisit, listKeys, startPersistence } from '../../../test/startPersistence'
+import { listKeys, startWithEntries } from '../../../test/startPersistence'
+import { createIndexedVisit } from '../../../test/visits'
 
 const VISIT = createIndexedVisit(0)
 const CORRUPT_PAGE = { 'v1:visits:1:test': JSON.stringify([VISIT, null]) }
 
 function startWithLog(extraEntries) {
-  return startPersistence({ storage: createMemoryStorage({ ...STORED_ENTRIES, ...extraEntries }) })
+  return startWithEntries({ ...STORED_ENTRIES, ...extraEntries })
 }
 
 describe('clearAllData', () => {

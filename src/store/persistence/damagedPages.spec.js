@@ -1,10 +1,6 @@
 import { deleteVisit, saveVisit, selectStorageHealth, selectVisits, shareDamagedData } from '..'
-import {
-  createIndexedVisit,
-  createIndexedVisits,
-  listKeys,
-  startPersistenceWith
-} from '../../../test/startPersistence'
+import { listKeys, startPersistenceWith } from '../../../test/startPersistence'
+import { createIndexedVisit, createIndexedVisits } from '../../../test/visits'
 
 const VISITS = createIndexedVisits(3)
 const NEW_VISIT = createIndexedVisit(9)

@@ -7,15 +7,19 @@ import {
   selectStorageHealth,
   updateSettings
 } from '..'
-import { createMemoryStorage } from '../../../test/fakes/memoryStorage'
-import { listKeys, startPersistence, startPersistenceWith } from '../../../test/startPersistence'
+import {
+  listKeys,
+  startPersistence,
+  startPersistenceWith,
+  startWithEntries
+} from '../../../test/startPersistence'
 
 const SETTINGS_KEY = 'v1:settings:1:test'
 const LIVE_KEY = 'v1:live:1:test'
 const FIX_KEY = 'v1:fix:1:test'
 
 function startWithEntry(key, text) {
-  return startPersistence({ storage: createMemoryStorage({ schemaVersion: '1', [key]: text }) })
+  return startWithEntries({ schemaVersion: '1', [key]: text })
 }
 
 describe('missing records', () => {

@@ -1,11 +1,6 @@
 import { clearAllData, deleteVisit, importVisits, saveVisit, selectVisits } from '..'
-import {
-  createIndexedVisit,
-  createIndexedVisits,
-  listKeys,
-  startPersistence,
-  startPersistenceWith
-} from '../../../test/startPersistence'
+import { listKeys, startPersistence, startPersistenceWith } from '../../../test/startPersistence'
+import { createIndexedVisit, createIndexedVisits } from '../../../test/visits'
 
 const VISITS = createIndexedVisits(1250)
 const OTHER_VISIT = createIndexedVisit(9999)

@@ -11,19 +11,12 @@ import {
   selectVisits,
   updateSettings
 } from '..'
+import { pickItem } from '../../../test/pickItem'
 import { PROPERTY_OPTIONS } from '../../../test/propertyOptions'
-import {
-  createIndexedVisit,
-  createIndexedVisits,
-  listKeys,
-  startPersistence
-} from '../../../test/startPersistence'
+import { listKeys, startPersistence } from '../../../test/startPersistence'
+import { createIndexedVisit, createIndexedVisits } from '../../../test/visits'
 
 const REFS = ['SP28', 'SK12', 'J37', 'WV65']
-
-function pickItem(items, seed) {
-  return items[seed % items.length]
-}
 
 /** Dispatches `action`, and queues its effect on the model until a write succeeds. */
 async function applyChange(run, action, updateModel) {
@@ -51,8 +44,8 @@ const STEPS = {
 
   async deleteVisit(run, seed) {
     const visit = pickItem(run.session.selectState(selectVisits), seed)
-    if (visit)
-      await applyChange(run, deleteVisit(visit), model => model.visitsById.delete(visit.id))
+    if (!visit) return
+    await applyChange(run, deleteVisit(visit), model => model.visitsById.delete(visit.id))
   },
 
   async importVisits(run, seed) {
@@ -144,9 +137,13 @@ describe('after random edits, storage faults and restarts', () => {
       expect(session.selectState(selectVisits)).toEqual([...model.visitsById.values()])
     }))
 
-  it('each record field holds the last value that was written', () =>
+  it('a setting holds the last value that was written', () =>
     assertAfterRandomSteps(({ session, model }) => {
       expect(session.selectState(selectSettings).dwellSec).toBe(model.dwellSec)
+    }))
+
+  it('the pin is the last one that was written', () =>
+    assertAfterRandomSteps(({ session, model }) => {
       expect(session.selectState(selectPinnedRef)).toBe(model.pinnedRef)
     }))
 })

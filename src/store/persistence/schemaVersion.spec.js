@@ -9,16 +9,12 @@ import {
   selectVisits,
   updateSettings
 } from '..'
-import { createMemoryStorage } from '../../../test/fakes/memoryStorage'
 import EXPECTED_STATE from '../../../test/fixtures/storageSchema1.expected.json'
 import STORED_ENTRIES from '../../../test/fixtures/storageSchema1.json'
-import { createIndexedVisit, startPersistence } from '../../../test/startPersistence'
+import { startWithEntries } from '../../../test/startPersistence'
+import { createIndexedVisit } from '../../../test/visits'
 
 const VISIT = createIndexedVisit(0)
-
-function startWithEntries(entries) {
-  return startPersistence({ storage: createMemoryStorage(entries) })
-}
 
 describe('data stored at schemaVersion 1', () => {
   it.each([

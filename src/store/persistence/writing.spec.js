@@ -12,13 +12,8 @@ import {
   setWatching,
   updateSettings
 } from '..'
-import {
-  createIndexedVisit,
-  createIndexedVisits,
-  listKeys,
-  startPersistence,
-  startPersistenceWith
-} from '../../../test/startPersistence'
+import { listKeys, startPersistence, startPersistenceWith } from '../../../test/startPersistence'
+import { createIndexedVisit, createIndexedVisits } from '../../../test/visits'
 
 const VISIT = createIndexedVisit(0)
 

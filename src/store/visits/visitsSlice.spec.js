@@ -7,7 +7,7 @@ import {
   selectVisits,
   selectVisitsByRef
 } from '..'
-import { createIndexedVisit } from '../../../test/startPersistence'
+import { createIndexedVisit } from '../../../test/visits'
 
 const FIRST_VISIT = createIndexedVisit(0, { ref: 'SP28' })
 const SECOND_VISIT = createIndexedVisit(1, { ref: 'J37' })

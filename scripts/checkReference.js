@@ -7,7 +7,7 @@ import { join } from 'node:path'
 
 import { projectToGrid, resolvePosition } from '../src/geo'
 import { readCsv } from './readCsv'
-import { replayRoute } from './routeReplay'
+import { replayRoute } from './route/replay'
 
 const MAX_STATION_ERROR_M = 5
 const EXPECTED_ROUTE_SUFFIX = '.expected.csv'

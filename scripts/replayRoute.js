@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 
 import { formatVisitsCsv } from '../src/logbook'
-import { replayRoute } from './routeReplay'
+import { replayRoute } from './route/replay'
 
 async function printRouteLog(routePath) {
   if (!routePath) throw new Error('Usage: npm run -s replay:route -- <route.csv>')

@@ -9,9 +9,10 @@ import {
   listPolygons,
   listRings,
   mergePolygons,
-  projectCoordinates
+  projectCoordinates,
+  simplifyGeometry
 } from './geometry'
-import { encodeRings, simplifyGeometry } from './rings'
+import { encodeRings } from './rings'
 import { measureSquareAreas } from './squareAreas'
 
 const TOLERANCE_M = 10

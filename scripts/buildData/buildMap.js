@@ -1,10 +1,9 @@
 import { formatSquareRef } from '../../src/geo/squareRef'
 import { readFeatures, writeTable } from './files'
-import { listPolygons, mergePolygons, projectFeature } from './geometry'
+import { listPolygons, mergePolygons, projectFeature, simplifyGeometry } from './geometry'
 import { readBorders } from './mapBorders'
 import { encodeLines, encodePolygons } from './mapChunks'
 import { computeGridLines } from './mapGridLines'
-import { simplifyGeometry } from './rings'
 
 const WAB_ISO_CODES = ['GB', 'IM', 'JE', 'GG']
 const MIN_MAINLAND_AREA_M2 = 5e8

@@ -4,8 +4,14 @@ import Coordinate from 'jsts/org/locationtech/jts/geom/Coordinate.js'
 import VoronoiDiagramBuilder from 'jsts/org/locationtech/jts/triangulate/VoronoiDiagramBuilder.js'
 
 import { SQUARE_SIZE_M, getSquareOrigin } from '../../src/geo/squareRef'
-import { createSquarePolygon, geometryFactory, listPolygons, mergePolygons } from './geometry'
-import { encodeRings, simplifyGeometry } from './rings'
+import {
+  createSquarePolygon,
+  geometryFactory,
+  listPolygons,
+  mergePolygons,
+  simplifyGeometry
+} from './geometry'
+import { encodeRings } from './rings'
 
 // With the rounding to whole metres, these two keep a land border within 15 m of its source.
 const LAND_TOLERANCE_M = 3

@@ -4,6 +4,7 @@ import Envelope from 'jsts/org/locationtech/jts/geom/Envelope.js'
 import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js'
 // Adds intersection(), union(), buffer() and the predicates to every geometry.
 import 'jsts/org/locationtech/jts/monkey.js'
+import TopologyPreservingSimplifier from 'jsts/org/locationtech/jts/simplify/TopologyPreservingSimplifier.js'
 
 import { projectToGrid } from '../../src/geo/grids'
 import { SQUARE_SIZE_M } from '../../src/geo/squareRef'
@@ -47,11 +48,16 @@ export function createSquarePolygon({ easting, northing }, marginM = 0) {
   })
 }
 
-/** Lists the polygons of `geometry`, without the points and lines that an overlay can leave. */
-export function listPolygons(geometry) {
+/** Lists the members of a collection, or `geometry` itself if it is not one. */
+export function listParts(geometry) {
   return Array.from({ length: geometry.getNumGeometries() }, (_, index) =>
     geometry.getGeometryN(index)
-  ).filter(part => part.getGeometryType() === 'Polygon' && !part.isEmpty())
+  )
+}
+
+/** Lists the polygons of `geometry`, without the points and lines that an overlay can leave. */
+export function listPolygons(geometry) {
+  return listParts(geometry).filter(part => part.getGeometryType() === 'Polygon' && !part.isEmpty())
 }
 
 /** Lists a polygon's rings as closed arrays of JSTS coordinates: the shell, then any holes. */
@@ -66,4 +72,9 @@ export function listRings(polygon) {
 export function mergePolygons(geometries) {
   const polygons = geometryFactory.createMultiPolygon(geometries.flatMap(listPolygons))
   return polygons.isEmpty() ? polygons : polygons.union()
+}
+
+/** Removes vertices without moving a line more than `toleranceM`, or dropping or crossing one. */
+export function simplifyGeometry(geometry, toleranceM) {
+  return TopologyPreservingSimplifier.simplify(geometry, toleranceM)
 }

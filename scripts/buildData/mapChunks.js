@@ -2,7 +2,7 @@
 import Orientation from 'jsts/org/locationtech/jts/algorithm/Orientation.js'
 import DouglasPeuckerLineSimplifier from 'jsts/org/locationtech/jts/simplify/DouglasPeuckerLineSimplifier.js'
 
-import { createRectangle, listPolygons, listRings } from './geometry'
+import { createRectangle, listParts, listPolygons, listRings } from './geometry'
 
 // Tiles overlap, so that neither simplification nor anti-aliasing leaves a seam between them.
 const TILE_OVERLAP_TOLERANCES = 5
@@ -84,9 +84,7 @@ export function encodePolygons(polygons, level) {
 
 /** Returns a chunk for each line in `geometry`. */
 export function encodeLines(geometry, unitM) {
-  return Array.from({ length: geometry.getNumGeometries() }, (_, index) =>
-    geometry.getGeometryN(index)
-  )
+  return listParts(geometry)
     .filter(line => line.getLength() > unitM)
     .map(line => createChunk([line], formatPath(line.getCoordinates(), unitM)))
 }

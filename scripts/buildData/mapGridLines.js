@@ -5,9 +5,14 @@ import { convertGridPoint } from '../../src/geo/map/view'
 import { decodeRing } from '../../src/geo/polygon'
 import { BLOCK_SIZE_M, SQUARE_SIZE_M, getSquareOrigin } from '../../src/geo/squareRef'
 import { listValidRefs } from '../../src/geo/squareTable'
-import { createPolygon, createSquarePolygon, geometryFactory, mergePolygons } from './geometry'
+import {
+  createPolygon,
+  createSquarePolygon,
+  geometryFactory,
+  mergePolygons,
+  simplifyGeometry
+} from './geometry'
 import { encodeLines } from './mapChunks'
-import { simplifyGeometry } from './rings'
 
 const UNIT_M = 10
 

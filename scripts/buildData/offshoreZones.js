@@ -1,14 +1,15 @@
 import DouglasPeuckerLineSimplifier from 'jsts/org/locationtech/jts/simplify/DouglasPeuckerLineSimplifier.js'
 
-import { getSquareOrigin } from '../../src/geo/squareRef'
+import { getBlockLetters, getSquareOrigin } from '../../src/geo/squareRef'
 import {
   createPolygon,
   createSquarePolygon,
   listPolygons,
   listRings,
-  mergePolygons
+  mergePolygons,
+  simplifyGeometry
 } from './geometry'
-import { encodeRings, simplifyGeometry } from './rings'
+import { encodeRings } from './rings'
 
 const OFFSHORE_LIMIT_M = 1500
 
@@ -56,9 +57,8 @@ export function computeOffshoreZones(refs, landParts) {
       createInshoreZone(landParts.filter(part => part.system === system))
     ])
   )
-  const getLetters = ref => ref.slice(0, -2)
-  const entries = Array.from(new Set(refs.map(getLetters))).flatMap(letters => {
-    const blockRefs = refs.filter(ref => getLetters(ref) === letters)
+  const entries = Array.from(new Set(refs.map(getBlockLetters))).flatMap(letters => {
+    const blockRefs = refs.filter(ref => getBlockLetters(ref) === letters)
     const { system } = getSquareOrigin(blockRefs[0])
     return computeBlockEntries(blockRefs, inshoreZoneBySystem[system])
   })

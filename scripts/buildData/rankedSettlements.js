@@ -1,4 +1,4 @@
-// Cleans and ranks the rows of GeoNames. The lists here come from reading the main settlements.
+// Cleans and ranks the rows of GeoNames. The corrections cover only each square's main settlement.
 import { readRows } from './files'
 
 // Local government districts, which have no position of their own.
@@ -22,7 +22,8 @@ function isMinor(row) {
 }
 
 function compareProminence(first, second) {
-  return isMinor(first) - isMinor(second) || Number(second.population) - Number(first.population)
+  if (isMinor(first) !== isMinor(second)) return isMinor(first) ? 1 : -1
+  return Number(second.population) - Number(first.population)
 }
 
 function formatName(sourceName) {

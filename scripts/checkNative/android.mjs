@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { existsSync } from 'node:fs'
 
-import { assertContains, assertSameMembers, readJson, readText, readXml } from './files.mjs'
+import { assertContains, assertSameMembers } from './assertions.mjs'
+import { readJson, readText, readXml } from './files.mjs'
 
 const MAIN_DIRECTORY = 'android/app/src/main'
 const KOTLIN_DIRECTORY = `${MAIN_DIRECTORY}/java/uk/squarewave/app`

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { basename, dirname } from 'node:path'
 
-import { assertExists, listFiles, readText, readXml } from './files.mjs'
+import { assertExists } from './assertions.mjs'
+import { listFiles, readText, readXml } from './files.mjs'
 
 const SOURCE_DIRECTORY = 'android/app/src'
 const APP_COMPAT_PREFIX = 'abc_'

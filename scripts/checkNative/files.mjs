@@ -1,7 +1,7 @@
 // Paths are relative to the repository root, where npm runs its scripts.
 
 import assert from 'node:assert/strict'
-import { existsSync, readdirSync, readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { XMLParser, XMLValidator } from 'fast-xml-parser'
@@ -41,16 +41,4 @@ export function listFiles(directory, suffix) {
   return readdirSync(directory, { recursive: true })
     .filter(path => path.endsWith(suffix))
     .map(path => join(directory, path))
-}
-
-export function assertExists(path) {
-  assert.ok(existsSync(path), `${path} does not exist`)
-}
-
-export function assertContains(path, expectedText) {
-  assert.ok(readText(path).includes(expectedText), `${path} must contain ${expectedText}`)
-}
-
-export function assertSameMembers(actualValues, expectedValues) {
-  assert.deepEqual(actualValues.toSorted(), expectedValues.toSorted())
 }

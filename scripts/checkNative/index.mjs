@@ -3,9 +3,9 @@
 
 import { checkAndroidProject } from './android.mjs'
 import { checkAndroidResources } from './androidResources.mjs'
-import { checkAutolinking, checkCodegen } from './autolinking.mjs'
 import { checkBundles } from './bundles.mjs'
 import { checkIosConfiguration } from './ios.mjs'
+import { checkAutolinking, checkCodegen } from './libraries.mjs'
 import { checkSyntax } from './syntax.mjs'
 import { checkVersions } from './versions.mjs'
 import { checkXcodeProject } from './xcodeProject.mjs'

@@ -2,14 +2,8 @@ import assert from 'node:assert/strict'
 import { readdirSync, readFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 
-import {
-  assertContains,
-  assertExists,
-  assertSameMembers,
-  listFiles,
-  readJson,
-  readPlist
-} from './files.mjs'
+import { assertContains, assertExists, assertSameMembers } from './assertions.mjs'
+import { listFiles, readJson, readPlist } from './files.mjs'
 
 const APP_GROUP_ID = 'group.uk.squarewave.app'
 const CATALOG_DIRECTORY = 'ios/Squarewave/Images.xcassets'

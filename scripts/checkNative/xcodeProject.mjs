@@ -3,14 +3,8 @@ import { join } from 'node:path'
 
 import { parse as parseProject } from '@bacons/xcode/json'
 
-import {
-  assertExists,
-  assertSameMembers,
-  listFiles,
-  readPlist,
-  readText,
-  readXml
-} from './files.mjs'
+import { assertExists, assertSameMembers } from './assertions.mjs'
+import { listFiles, readPlist, readText, readXml } from './files.mjs'
 
 const PROJECT_PATH = 'ios/Squarewave.xcodeproj/project.pbxproj'
 const SCHEME_PATH = 'ios/Squarewave.xcodeproj/xcshareddata/xcschemes/Squarewave.xcscheme'

@@ -1,9 +1,5 @@
 import Papa from 'papaparse'
 
-import { selectVisits } from '../src/store'
-import { createManualClock } from '../test/fakes/manualClock'
-import { startRuntime } from '../test/startRuntime'
-
 const COLUMN_NAMES = ['timestamp', 'latitude', 'longitude', 'accuracy_m']
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/
 
@@ -29,7 +25,8 @@ function parseFix(row, lineNumber) {
   }
 }
 
-function parseRoute(csvText) {
+/** Returns `{ timeMs, position, accuracyM }` for each row, or throws at the first invalid one. */
+export function parseRoute(csvText) {
   const { data: rows, meta } = Papa.parse(csvText, {
     delimiter: ',',
     header: true,
@@ -45,24 +42,4 @@ function parseRoute(csvText) {
   )
   if (fixes.length === 0) throw new Error('The route has no fixes')
   return fixes
-}
-
-/**
- * Feeds a recorded route to the real runtime, with watching on, default settings and the clock
- * following the timestamps. Resolves to the visits that it logged.
- */
-export async function replayRoute(csvText) {
-  const fixes = parseRoute(csvText)
-  const clock = createManualClock(fixes[0].timeMs)
-  const { location, runtime, store } = await startRuntime({ isWatching: true, services: { clock } })
-
-  for (const { timeMs, position, accuracyM } of fixes) {
-    await clock.advanceTime(Math.max(0, timeMs - clock.getTimeMs()))
-    // A timestamp earlier than the previous one moves the clock backwards.
-    clock.setTimeMs(timeMs)
-    location.emitFix(position, { accuracyM })
-  }
-
-  runtime.stop()
-  return selectVisits(store.getState())
 }

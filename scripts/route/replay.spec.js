@@ -1,4 +1,4 @@
-import { replayRoute } from './routeReplay'
+import { replayRoute } from './replay'
 
 const HEADER = 'timestamp,latitude,longitude,accuracy_m'
 const MERIDEN_ROWS = ['2027-03-01T09:00:00Z,52.437,-1.65,8', '2027-03-01T09:00:20Z,52.437,-1.65,8']

@@ -1,6 +1,6 @@
 // Usage: npm run check:reference -- <directory>
 //
-// Compares the app with expected results that do not come from its own code.
+// Compares the app with independently computed results.
 // docs/square-data.md lists the files of the directory.
 import { readFileSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'

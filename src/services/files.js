@@ -14,7 +14,7 @@ export function createFilesService() {
   return { shareTextFile, pickFile, deleteCachedFiles }
 }
 
-// The cache is the only private directory that react-native-share can expose on Android.
+// On Android, react-native-share cannot share a private file from outside the cache.
 function getExportDirectory() {
   return `${BlobUtil.fs.dirs.CacheDir}/exports`
 }

@@ -34,7 +34,7 @@ async function chooseExportedFile(files) {
 }
 
 describe('acceptance check 11: CSV export', () => {
-  it('offers the share sheet a CSV with a header row and 3 data rows', async () => {
+  it('offers the share sheet the header and one row for each visit', async () => {
     const { files } = await exportVisits()
 
     expect(files.sharedFiles).toEqual([

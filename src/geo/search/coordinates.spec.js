@@ -35,7 +35,7 @@ describe('parseCoordinates', () => {
   })
 
   it('applies the sign of zero degrees to the minutes', () => {
-    expect(parseCoordinates('51 30, -0 30')).toEqual({ lat: 51.5, lon: -0.5 })
+    expect(parseCoordinates('51 30, -0 45')).toEqual({ lat: 51.5, lon: -0.75 })
   })
 
   it.each([

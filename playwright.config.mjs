@@ -2,22 +2,27 @@ import { defineConfig } from '@playwright/test'
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium.mjs'
 
-const port = Number(process.env.E2E_PORT ?? 5199)
+const DEV_SERVER_URL = 'http://127.0.0.1:5173'
 
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.e2e.mjs',
-  outputDir: `out/e2e-${port}`,
+  outputDir: 'out/e2e',
   reporter: 'list',
   workers: 1,
   timeout: 120000,
   expect: { timeout: 20000 },
   use: {
-    baseURL: `http://127.0.0.1:${port}`,
+    baseURL: DEV_SERVER_URL,
     viewport: { width: 390, height: 844 },
     // Far from UTC, so that any use of local time shows.
     timezoneId: 'Pacific/Auckland',
     launchOptions: CHROMIUM_LAUNCH_OPTIONS
   },
-  webServer: { command: `npm run dev -- --port ${port} --strictPort`, port }
+  // Vite allows one dev server for a project, so one that is already running is used.
+  webServer: {
+    command: 'npm run dev -- --strictPort',
+    url: DEV_SERVER_URL,
+    reuseExistingServer: !process.env.CI
+  }
 })

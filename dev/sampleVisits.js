@@ -11,7 +11,7 @@ const ACTIVATION_NOTES = [
 ]
 
 /** Returns a seeded generator of numbers in [0, 1): the Park-Miller "minimal standard". */
-export function createRandom(seed) {
+function createRandom(seed) {
   let state = seed
   return () => {
     state = (state * 48271) % 2147483647

@@ -3,7 +3,11 @@ import { I18nextProvider } from 'react-i18next'
 import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets
+} from 'react-native-safe-area-context'
 import { Provider as StoreProvider, useSelector } from 'react-redux'
 
 import { i18n } from './i18n'
@@ -33,15 +37,17 @@ export function App({ runtime }) {
 
 function ThemedApp() {
   const isLoaded = useSelector(selectIsLoaded)
+  const insets = useSafeAreaInsets()
   const themeSetting = useSetting('theme')
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light'
   const theme = THEMES[themeSetting === 'system' ? systemThemeName : themeSetting]
 
   // An edge-to-edge window is not resized for the keyboard. The padding is outside PaperProvider,
-  // so that it applies to dialogs as well as screens.
+  // so that it applies to dialogs as well as screens. The keyboard may cover the bottom inset.
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.root, { backgroundColor: theme.colors.background }]}
     >
       <StatusBar barStyle="light-content" />

@@ -5,12 +5,13 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACE, useStyles } from '../styles'
 import { IconButton } from './IconButton'
 
-export function AppBar({ title, leading, trailing }) {
+export function AppBar({ title, leading, trailing, minSideWidth = MIN_TOUCH_SIZE }) {
   const styles = useStyles(createStyles)
+  const sideStyle = [styles.side, { minWidth: minSideWidth }]
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.root}>
       <View style={styles.row}>
-        <View style={styles.side}>{leading}</View>
+        <View style={sideStyle}>{leading}</View>
         <Text
           role="heading"
           variant="appBarTitle"
@@ -21,7 +22,7 @@ export function AppBar({ title, leading, trailing }) {
         >
           {title}
         </Text>
-        <View style={[styles.side, styles.trailing]}>{trailing}</View>
+        <View style={[sideStyle, styles.trailing]}>{trailing}</View>
       </View>
     </SafeAreaView>
   )
@@ -42,7 +43,7 @@ function createStyles({ colors }) {
       alignItems: 'center',
       paddingHorizontal: SPACE / 2
     },
-    side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
+    side: { flex: 1, flexDirection: 'row' },
     trailing: { justifyContent: 'flex-end' },
     title: { flexShrink: 1, color: colors.onAppBar }
   })

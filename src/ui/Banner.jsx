@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { MIN_TOUCH_SIZE, SPACE } from '../styles'
+import { spellReferences } from '../tools'
 import { Icon } from './Icon'
 
 /** @param {{ label: string, onPress: Function }[]} props.actions */
@@ -11,7 +12,7 @@ export function Banner({ icon, title, body, tone = 'notice', actions = [] }) {
     <View style={[styles.root, { backgroundColor: background }]}>
       <Icon name={icon} color={color} />
       <View style={styles.content}>
-        <View role="alert" accessible>
+        <View role="alert" accessible aria-label={spellReferences(`${title}. ${body}`)}>
           <Text variant="titleSmall" style={{ color }}>
             {title}
           </Text>

@@ -14,6 +14,7 @@ export function ListRow({
   icon,
   leading,
   title,
+  spokenTitle,
   description,
   trailing,
   hasChevron = false,
@@ -32,6 +33,7 @@ export function ListRow({
       <View style={styles.texts}>
         <Text
           variant="titleMedium"
+          aria-label={spokenTitle}
           maxFontSizeMultiplier={maxFontScale}
           style={isDanger && styles.danger}
         >
@@ -47,12 +49,13 @@ export function ListRow({
     </View>
   )
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={styles.root} {...rootProps}>
         {content}
       </View>
     )
+  }
   return (
     <TouchableRipple
       role="button"

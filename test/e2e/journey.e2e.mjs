@@ -38,7 +38,7 @@ test('a new user goes from first run to an exported file', async ({ page }) => {
 
 test('the default drive logs its first square, and the log survives a reload', async ({ page }) => {
   await openScenario(page, '')
-  await page.getByText('New square SY68').waitFor({ timeout: ALERT_TIMEOUT_MS })
+  await page.getByText('New square SY78').waitFor({ timeout: ALERT_TIMEOUT_MS })
   await page.evaluate(() => window.preview.runtime.flush())
 
   await openScenario(page, '')

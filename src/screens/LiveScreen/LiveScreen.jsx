@@ -1,5 +1,5 @@
 import { selectLive } from '../../store'
-import { SECOND_MS } from '../../tools'
+import { getUtcDay, SECOND_MS } from '../../tools'
 import { getLiveReading } from '../../tracking'
 import { useIsLandscape } from '../../ui'
 import { OnAirButtons } from '../components'
@@ -52,7 +52,7 @@ export function LiveScreen() {
       reading={reading}
       banners={banners}
       details={details}
-      watchRow={<WatchRow nowMs={nowMs} />}
+      watchRow={<WatchRow utcDay={getUtcDay(nowMs)} />}
       buttons={buttons}
     />
   )

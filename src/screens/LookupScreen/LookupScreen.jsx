@@ -1,16 +1,12 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { CONTENT_COLUMN, SPACE } from '../../styles'
 import { SearchField, useIsLandscape } from '../../ui'
-import { Screen, ScreenScrollView, SquareMap } from '../components'
-import { ExampleQueries } from './components/ExampleQueries'
+import { Screen, SquareMap } from '../components'
 import { LookupActions } from './components/LookupActions'
-import { NearbySquares } from './components/NearbySquares'
-import { SquareResult } from './components/SquareResult'
-import { SuggestionList } from './components/SuggestionList'
-import { UnmatchedMessage } from './components/UnmatchedMessage'
+import { LookupResults } from './components/LookupResults'
 import { useLookup } from './useLookup'
 
 // With less height than this, as on a small phone with the keyboard open, a fixed action bar would
@@ -21,46 +17,14 @@ export function LookupScreen() {
   const { t } = useTranslation()
   const isLandscape = useIsLandscape()
   const [height, setHeight] = useState(Infinity)
-  const {
-    query,
-    matches,
-    openedMatch,
-    isSubmitted,
-    editQuery,
-    runQuery,
-    selectMatch,
-    submitQuery
-  } = useLookup()
+  const { query, result, editQuery, runQuery, selectMatch, submitQuery } = useLookup()
+  const { openedMatch } = result
 
   const hasFooterRoom = height >= MIN_HEIGHT_FOR_FOOTER[isLandscape ? 'landscape' : 'portrait']
-  const actions = openedMatch?.status === 'valid' && <LookupActions match={openedMatch} />
-
-  function renderContent() {
-    if (openedMatch) {
-      return (
-        <SquareResult
-          key={openedMatch.ref}
-          match={openedMatch}
-          hasMap={!isLandscape}
-          actions={!hasFooterRoom && actions}
-          onOpenSquare={runQuery}
-        />
-      )
-    }
-    if (matches.length > 0) {
-      return <SuggestionList matches={matches} onSelectMatch={selectMatch} />
-    }
-    return (
-      <ScreenScrollView keyboardDismissMode="on-drag">
-        {query.trim() === '' ? (
-          <NearbySquares onOpenSquare={runQuery} />
-        ) : (
-          <UnmatchedMessage query={query} isSubmitted={isSubmitted} />
-        )}
-        <ExampleQueries onRunQuery={runQuery} />
-      </ScreenScrollView>
-    )
-  }
+  const actions = useMemo(
+    () => openedMatch?.status === 'valid' && <LookupActions match={openedMatch} />,
+    [openedMatch]
+  )
 
   return (
     <View
@@ -80,7 +44,13 @@ export function LookupScreen() {
                 onSubmitEditing={submitQuery}
               />
             </View>
-            {renderContent()}
+            <LookupResults
+              result={result}
+              hasMap={!isLandscape}
+              actions={!hasFooterRoom && actions}
+              onRunQuery={runQuery}
+              onSelectMatch={selectMatch}
+            />
           </View>
           {isLandscape && openedMatch && (
             <SquareMap squareRef={openedMatch.ref} onOpenSquare={runQuery} style={styles.fill} />

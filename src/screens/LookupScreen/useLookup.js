@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { Keyboard } from 'react-native'
 
 import { parseReference, searchSquares } from '../../geo'
@@ -13,39 +13,42 @@ function findCertainMatch(query, matches) {
   return isSuggestion ? null : match
 }
 
-/** The state of the search. `openedMatch` is the match to show in full, or null to list them. */
-export function useLookup() {
-  const [{ query, selectedMatch, isSubmitted = false }, setState] = useState({ query: '' })
-  const matches = useMemo(() => searchSquares(query), [query])
-  const certainMatch = findCertainMatch(query, matches)
-
-  function editQuery(text) {
-    setState({ query: text })
-  }
-
-  function runQuery(text) {
-    Keyboard.dismiss()
-    setState({ query: text })
-  }
-
-  function selectMatch(match) {
-    Keyboard.dismiss()
-    setState({ query: match.name, selectedMatch: match })
-  }
-
-  function submitQuery() {
-    if (matches.length === 1 && !certainMatch) selectMatch(matches[0])
-    else setState({ query, isSubmitted: true })
-  }
-
+function runSearch({ query, selectedMatch, isSubmitted = false }) {
+  const matches = searchSquares(query)
   return {
     query,
     matches,
-    openedMatch: selectedMatch ?? certainMatch,
-    isSubmitted,
-    editQuery,
-    runQuery,
-    selectMatch,
-    submitQuery
+    openedMatch: selectedMatch ?? findCertainMatch(query, matches),
+    isSubmitted
   }
+}
+
+/** The state of the search. `result.openedMatch` is the match to show in full, or null to list them. */
+export function useLookup() {
+  const [search, setSearch] = useState({ query: '' })
+  // The field shows each keystroke first, and the result follows.
+  const deferredSearch = useDeferredValue(search)
+  const result = useMemo(() => runSearch(deferredSearch), [deferredSearch])
+
+  const runQuery = useCallback(query => {
+    Keyboard.dismiss()
+    setSearch({ query })
+  }, [])
+
+  const selectMatch = useCallback(match => {
+    Keyboard.dismiss()
+    setSearch({ query: match.name, selectedMatch: match })
+  }, [])
+
+  function editQuery(query) {
+    setSearch({ query })
+  }
+
+  function submitQuery() {
+    const { query, matches, openedMatch } = runSearch(search)
+    if (matches.length === 1 && !openedMatch) selectMatch(matches[0])
+    else setSearch({ query, isSubmitted: true })
+  }
+
+  return { query: search.query, result, editQuery, runQuery, selectMatch, submitQuery }
 }

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { useDispatch, useStore } from 'react-redux'
@@ -27,6 +27,7 @@ export function useVisitForm(visit, isNew) {
   const [draft, setDraft] = useState(() => createVisitDraft(visit))
   const [isClosing, setIsClosing] = useState(false)
   const [blockedAction, setBlockedAction] = useState(null)
+  const updateDraft = useCallback(fields => setDraft(previous => ({ ...previous, ...fields })), [])
 
   useEffect(() => {
     // The previous screen's toast would cover the notes, and its action refers to another visit.
@@ -74,7 +75,7 @@ export function useVisitForm(visit, isNew) {
     nowMs,
     invalidField: findInvalidDraftField(visit, draft, nowMs),
     isConfirmingDiscard: blockedAction !== null,
-    updateDraft: fields => setDraft(previous => ({ ...previous, ...fields })),
+    updateDraft,
     saveDraft,
     removeVisit,
     confirmDiscard,

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native'
-import { Snackbar } from 'react-native-paper'
+import { Snackbar, Text, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissToast, saveVisit, selectToast, showToast } from '../../store'
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE } from '../../styles'
+import { spellReferences } from '../../tools'
 
 const MESSAGE_DURATION_MS = 5000
 const ACTION_DURATION_MS = 10000
@@ -15,11 +16,14 @@ export function Toast() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
+  const { colors } = useTheme()
   const toast = useSelector(selectToast)
 
   useEffect(() => {
     // Snackbar is a live region, which only Android's screen reader supports.
-    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message)
+    if (toast && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(spellReferences(toast.message))
+    }
   }, [toast])
 
   if (!toast) return null
@@ -50,7 +54,13 @@ export function Toast() {
       onDismiss={() => dispatch(dismissToast(toast.id))}
       wrapperStyle={styles.wrapper}
     >
-      {toast.message}
+      <Text
+        variant="bodyMedium"
+        aria-label={spellReferences(toast.message)}
+        style={{ color: colors.inverseOnSurface }}
+      >
+        {toast.message}
+      </Text>
     </Snackbar>
   )
 }

@@ -46,7 +46,12 @@ export function HomeHeader({ state, navigation, position }) {
   )
   return (
     <>
-      <AppBar title={t('common.appName')} leading={logo} trailing={buttons} />
+      <AppBar
+        title={t('common.appName')}
+        leading={logo}
+        trailing={buttons}
+        minSideWidth={SPACE * 11}
+      />
       <View style={styles.row}>{tabBar}</View>
     </>
   )

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { measureToSquare, parseReference } from '../../../geo'
 import { selectPinnedRef } from '../../../store'
-import { formatDistanceAndBearing } from '../../../tools'
+import { formatDistanceAndBearing, spellReferences } from '../../../tools'
 import { Button, ListRow } from '../../../ui'
 import { useFocusedSelector, usePin, useSetting } from '../../hooks'
 import { isPositionCurrent } from '../isPositionCurrent'
@@ -23,10 +23,12 @@ export function PinRow({ reading }) {
     return isCurrent ? distance : t('live.pin.fromLastFix', { distance })
   }
 
+  const title = `${pinnedRef} ${parseReference(pinnedRef).region}`
   return (
     <ListRow
       icon="pin"
-      title={`${pinnedRef} ${parseReference(pinnedRef).region}`}
+      title={title}
+      spokenTitle={spellReferences(title)}
       description={describeDistance()}
       trailing={<Button variant="text" label={t('common.unpin')} onPress={togglePin} />}
     />

@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -10,11 +10,10 @@ import {
   selectVisitsByRef,
   setWatching
 } from '../../../store'
-import { getUtcDay } from '../../../tools'
 import { SwitchRow } from '../../../ui'
 import { useFocusedSelector, useStartWatching } from '../../hooks'
 
-export function WatchRow({ nowMs }) {
+export const WatchRow = memo(function WatchRow({ utcDay }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const isWatching = useSelector(selectIsWatching)
@@ -22,7 +21,6 @@ export function WatchRow({ nowMs }) {
   const { location } = useSelector(selectPermissions)
   const isLocationDisabled = useSelector(selectIsLocationDisabled)
   const visitsByRef = useFocusedSelector(selectVisitsByRef)
-  const utcDay = getUtcDay(nowMs)
   const newSquareCount = useMemo(
     () => countNewSquaresOnDay(visitsByRef, utcDay),
     [visitsByRef, utcDay]
@@ -48,4 +46,4 @@ export function WatchRow({ nowMs }) {
       onChange={changeWatching}
     />
   )
-}
+})

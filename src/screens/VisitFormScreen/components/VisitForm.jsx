@@ -1,27 +1,18 @@
-import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-
-import { parseReference } from '../../../geo'
-import { VISIT_TYPES } from '../../../logbook'
-import { SPACE } from '../../../styles'
-import { formatSquareLabel } from '../../../tools'
-import { SecondaryText, SectionHeading, SegmentedControl, SquareHeading } from '../../../ui'
-import { formatSquareTitle, ScreenScrollView } from '../../components'
-import { useScrollToField, useSetting } from '../../hooks'
+import { MINUTE_MS } from '../../../tools'
+import { ScreenScrollView } from '../../components'
+import { useScrollToField } from '../../hooks'
 import { useVisitForm } from '../useVisitForm'
-import { DateTimeFields } from './DateTimeFields'
+import { ChoiceFields } from './ChoiceFields'
 import { DiscardDialog } from './DiscardDialog'
 import { FormLayout } from './FormLayout'
 import { NotesField } from './NotesField'
 
 export function VisitForm({ visit, isNew }) {
-  const { t } = useTranslation()
-  const distanceUnit = useSetting('distanceUnit')
-  const { draft, invalidField, updateDraft, ...form } = useVisitForm(visit, isNew)
+  const { draft, nowMs, invalidField, updateDraft, ...form } = useVisitForm(visit, isNew)
   const { scrollViewProps, viewportHeight, onFieldLayout, onFocusChange } = useScrollToField()
+  const { notes, ...choices } = draft
+  const minuteStartMs = nowMs - (nowMs % MINUTE_MS)
 
-  const square = parseReference(visit.ref)
-  const hasCountryChoice = square.countries.length > 1
   return (
     <FormLayout
       isNew={isNew}
@@ -30,49 +21,18 @@ export function VisitForm({ visit, isNew }) {
       onDelete={form.removeVisit}
     >
       <ScreenScrollView {...scrollViewProps}>
-        <SquareHeading
-          square={square}
-          title={formatSquareTitle(square, [draft.country])}
-          caption={
-            hasCountryChoice
-              ? t('visitForm.twoCountries')
-              : formatSquareLabel(square.ref, distanceUnit)
-          }
-        />
-        {hasCountryChoice && (
-          <SegmentedControl
-            label={t('visitForm.country')}
-            options={square.countries.map(country => ({ value: country, label: country }))}
-            selectedValue={draft.country}
-            onChange={country => updateDraft({ country })}
-          />
-        )}
-
-        <SectionHeading>{t('visitForm.when')}</SectionHeading>
-        <DateTimeFields
-          day={draft.day}
-          time={draft.time}
-          nowMs={form.nowMs}
+        <ChoiceFields
+          {...choices}
+          squareRef={visit.ref}
+          nowMs={minuteStartMs}
           invalidField={invalidField}
           onChange={updateDraft}
         />
-
-        <SectionHeading>{t('visitForm.type')}</SectionHeading>
-        <SegmentedControl
-          label={t('visitForm.type')}
-          options={VISIT_TYPES.map(type => ({ value: type, label: t(`common.visitType.${type}`) }))}
-          selectedValue={draft.type}
-          onChange={type => updateDraft({ type })}
-        />
-        <SecondaryText aria-live="polite" style={styles.typeHint}>
-          {t(`visitForm.typeHint.${draft.type}`)}
-        </SecondaryText>
-
         <NotesField
-          value={draft.notes}
+          value={notes}
           viewportHeight={viewportHeight}
           isInvalid={invalidField === 'notes'}
-          onChange={notes => updateDraft({ notes })}
+          onChange={value => updateDraft({ notes: value })}
           onFocusChange={onFocusChange}
           onLayout={onFieldLayout}
         />
@@ -83,5 +43,3 @@ export function VisitForm({ visit, isNew }) {
     </FormLayout>
   )
 }
-
-const styles = StyleSheet.create({ typeHint: { paddingHorizontal: SPACE * 2, paddingTop: SPACE } })

@@ -1,8 +1,18 @@
-import { getSquareCentre, listNeighbourRefs, listValidSquares, parseReference } from '../src/geo'
+import { getOffsetRef, getSquareCentre, listValidSquares, parseReference } from '../src/geo'
 import { HOUR_MS, MINUTE_MS } from '../src/tools'
 
 const HOME_REF = 'SY78'
 const JOURNEY_LENGTH = 24
+const NEIGHBOUR_OFFSETS = [
+  { east: 0, north: 1 },
+  { east: 1, north: 1 },
+  { east: 1, north: 0 },
+  { east: 1, north: -1 },
+  { east: 0, north: -1 },
+  { east: -1, north: -1 },
+  { east: -1, north: 0 },
+  { east: -1, north: 1 }
+]
 const ACTIVATION_NOTES = [
   '40 m net from the lay-by, 23 contacts',
   '2 m FM from the trig point',
@@ -40,7 +50,7 @@ export function createSampleVisits({ count, seed = 1, endMs = Date.UTC(2027, 0, 
       ...activation
     })
 
-    const nextRefs = listNeighbourRefs(ref).filter(
+    const nextRefs = NEIGHBOUR_OFFSETS.map(offset => getOffsetRef(ref, offset)).filter(
       nextRef => parseReference(nextRef)?.status === 'valid' && !journeyRefs.includes(nextRef)
     )
     if (nextRefs.length > 0 && journeyRefs.length < JOURNEY_LENGTH) {

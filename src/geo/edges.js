@@ -86,14 +86,24 @@ function listNearestPoints(position, current, radiusM) {
 
 // Projecting both ends of the path allows for each grid's convergence from true north.
 function listCrossingPoints(fix, current) {
-  const pathEnd = getDestination(fix, { distanceM: SEARCH_RADIUS_M, bearingDeg: fix.headingDeg })
-  return listEdgeGroups(fix, current, SEARCH_RADIUS_M).flatMap(group => {
-    const path = { start: group.gridPoint, end: projectToGrid(group.system, pathEnd) }
-    return group.segments.flatMap(segment => {
+  const getPositionAhead = distanceM =>
+    getDestination(fix, { distanceM, bearingDeg: fix.headingDeg })
+  const pathEnd = getPositionAhead(SEARCH_RADIUS_M)
+  const pathMiddle = getPositionAhead(SEARCH_RADIUS_M / 2)
+
+  const edgePoints = []
+  for (const group of listEdgeGroups(pathMiddle, current, SEARCH_RADIUS_M / 2)) {
+    const path = {
+      start: projectToGrid(group.system, fix),
+      end: projectToGrid(group.system, pathEnd)
+    }
+    for (const segment of group.segments) {
       const fraction = findCrossingFraction(segment, path)
-      return fraction === null ? [] : [createEdgePoint(group, segment, fraction)]
-    })
-  })
+      if (fraction === null) continue
+      edgePoints.push(createEdgePoint({ ...group, gridPoint: path.start }, segment, fraction))
+    }
+  }
+  return edgePoints
 }
 
 // Not every edge changes the answer: the WAB extent, for one, runs on under Guernsey's waters. So

@@ -24,6 +24,7 @@ export {
   formatSquareRef,
   getSquareCentre,
   getSquareOrigin,
-  listNeighbourRefs
+  getOffsetRef
 } from './squareRef'
 export { COUNTRIES, getCountryOfRegion, getRegion } from './squareTable'
+export { prepareSettlementSearch } from './search/settlementSearch'

@@ -107,24 +107,11 @@ export function getSquareCentre(ref) {
   return unprojectFromGrid(origin.system, getCentreGridPoint(origin))
 }
 
-const NEIGHBOUR_OFFSETS = [
-  { east: 0, north: 1 },
-  { east: 1, north: 1 },
-  { east: 1, north: 0 },
-  { east: 1, north: -1 },
-  { east: 0, north: -1 },
-  { east: -1, north: -1 },
-  { east: -1, north: 0 },
-  { east: -1, north: 1 }
-]
-
-/** Lists the squares around `ref` on its own grid, valid or not, clockwise from north. */
-export function listNeighbourRefs(ref) {
+/** Returns the square that is `east` and `north` squares from `ref` on its own grid, or null. */
+export function getOffsetRef(ref, { east, north }) {
   const { system, easting, northing } = getSquareOrigin(ref)
-  return NEIGHBOUR_OFFSETS.map(({ east, north }) =>
-    formatSquareRef(system, {
-      easting: easting + east * SQUARE_SIZE_M,
-      northing: northing + north * SQUARE_SIZE_M
-    })
-  ).filter(Boolean)
+  return formatSquareRef(system, {
+    easting: easting + east * SQUARE_SIZE_M,
+    northing: northing + north * SQUARE_SIZE_M
+  })
 }

@@ -1,4 +1,4 @@
-import { formatSquareRef, getSquareCentre, getSquareOrigin, listNeighbourRefs } from './squareRef'
+import { formatSquareRef, getSquareCentre, getSquareOrigin, getOffsetRef } from './squareRef'
 
 const ORIGINS = [
   ['SV00', 'OSGB', 0, 0],
@@ -51,12 +51,12 @@ describe('getSquareCentre', () => {
   })
 })
 
-describe('listNeighbourRefs', () => {
-  it('goes clockwise from north, across 100 km lines', () => {
-    expect(listNeighbourRefs('SP99').join(' ')).toBe('SK90 TF00 TL09 TL08 SP98 SP88 SP89 SK80')
+describe('getOffsetRef', () => {
+  it('crosses 100 km lines', () => {
+    expect(getOffsetRef('SP99', { east: 1, north: 1 })).toBe('TF00')
   })
 
-  it('omits squares beyond the lettered blocks', () => {
-    expect(listNeighbourRefs('V00')).toEqual(['V01', 'V11', 'V10'])
+  it('is null beyond the lettered blocks', () => {
+    expect(getOffsetRef('V00', { east: -1, north: 0 })).toBeNull()
   })
 })

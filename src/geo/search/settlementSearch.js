@@ -42,6 +42,11 @@ function getSearchKeys() {
   return searchKeys
 }
 
+/** Builds the search keys in advance, so that the first keystroke does not. */
+export function prepareSettlementSearch() {
+  getSearchKeys()
+}
+
 // Spaces are optional, so that "miltonkeynes" and "stokeontrent" match.
 function createWordSource(word) {
   const letters = word.split('').join(' ?')

@@ -17,7 +17,7 @@ export function LookupScreen() {
   const { t } = useTranslation()
   const isLandscape = useIsLandscape()
   const [height, setHeight] = useState(Infinity)
-  const { query, result, editQuery, runQuery, selectMatch, submitQuery } = useLookup()
+  const { query, result, startEditing, editQuery, runQuery, selectMatch, submitQuery } = useLookup()
   const { openedMatch } = result
 
   const hasFooterRoom = height >= MIN_HEIGHT_FOR_FOOTER[isLandscape ? 'landscape' : 'portrait']
@@ -40,7 +40,7 @@ export function LookupScreen() {
                 label={t('lookup.field')}
                 value={query}
                 onChangeText={editQuery}
-                onFocus={() => editQuery(query)}
+                onFocus={startEditing}
                 onSubmitEditing={submitQuery}
               />
             </View>

@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { parseReference, searchSquares } from '../../geo'
+import { parseReference, prepareSettlementSearch, searchSquares } from '../../geo'
 
 // A half-typed name or reference is only ever a suggestion, even when it has a single match.
 function findCertainMatch(query, matches) {
@@ -44,11 +44,24 @@ export function useLookup() {
     setSearch({ query })
   }
 
+  function startEditing() {
+    prepareSettlementSearch()
+    editQuery(search.query)
+  }
+
   function submitQuery() {
     const { query, matches, openedMatch } = runSearch(search)
     if (matches.length === 1 && !openedMatch) selectMatch(matches[0])
     else setSearch({ query, isSubmitted: true })
   }
 
-  return { query: search.query, result, editQuery, runQuery, selectMatch, submitQuery }
+  return {
+    query: search.query,
+    result,
+    startEditing,
+    editQuery,
+    runQuery,
+    selectMatch,
+    submitQuery
+  }
 }

@@ -36,7 +36,7 @@ export function createCamera({ easting, northing }, metresPerDp, size) {
   }
 }
 
-export function getCameraCentre({ west, north, metresPerDp }, size) {
+function getCameraCentre({ west, north, metresPerDp }, size) {
   'worklet'
   return {
     easting: west + (size.width / 2) * metresPerDp,
@@ -50,7 +50,7 @@ function clamp(value, min, max) {
 }
 
 /** Returns the nearest camera that is within the zoom limits and has squares in view. */
-export function clampCamera(camera, size) {
+function clampCamera(camera, size) {
   'worklet'
   const metresPerDp = clamp(camera.metresPerDp, MIN_METRES_PER_DP, getMaxMetresPerDp(size))
   const { easting, northing } = getCameraCentre(camera, size)

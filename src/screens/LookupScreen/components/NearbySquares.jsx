@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { SQUARE_SIZE_M, formatSquareRef, getSquareOrigin, parseReference } from '../../../geo'
+import { getOffsetRef, parseReference } from '../../../geo'
 import { selectLive } from '../../../store'
 import { SPACE } from '../../../styles'
 import { SECOND_MS } from '../../../tools'
@@ -12,7 +12,7 @@ import { useCurrentTimeMs, useFocusedSelector } from '../../hooks'
 import { NearbyTile } from './NearbyTile'
 
 const STALENESS_CHECK_INTERVAL_MS = 10 * SECOND_MS
-const OFFSETS_M = [-SQUARE_SIZE_M, 0, SQUARE_SIZE_M]
+const OFFSETS = [-1, 0, 1]
 
 /** The square of the last fix among its eight neighbours, or an introduction if it has none. */
 export function NearbySquares({ onOpenSquare }) {
@@ -40,13 +40,10 @@ export function NearbySquares({ onOpenSquare }) {
 }
 
 const TileGrid = memo(function TileGrid({ centreRef, onOpenSquare }) {
-  const { system, easting, northing } = getSquareOrigin(centreRef)
-
-  function renderTile(eastM, southM) {
-    const gridPoint = { easting: easting + eastM, northing: northing - southM }
-    const square = parseReference(formatSquareRef(system, gridPoint))
+  function renderTile(east, south) {
+    const square = parseReference(getOffsetRef(centreRef, { east, north: -south }))
     return (
-      <View key={eastM} style={styles.cell}>
+      <View key={east} style={styles.cell}>
         {square && (
           <NearbyTile
             square={square}
@@ -60,9 +57,9 @@ const TileGrid = memo(function TileGrid({ centreRef, onOpenSquare }) {
 
   return (
     <View style={styles.grid}>
-      {OFFSETS_M.map(southM => (
-        <View key={southM} style={styles.row}>
-          {OFFSETS_M.map(eastM => renderTile(eastM, southM))}
+      {OFFSETS.map(south => (
+        <View key={south} style={styles.row}>
+          {OFFSETS.map(east => renderTile(east, south))}
         </View>
       ))}
     </View>

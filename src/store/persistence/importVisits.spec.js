@@ -110,10 +110,21 @@ describe.each([
     expect(session.listVisitIds()).toEqual(['visit-0', 'visit-9999'])
   })
 
-  it('keeps a copy whose notes differ', async () => {
-    const session = await restartAfterImport([{ ...COPY, notes: '40 m' }])
+  it.each([{ notes: '40 m' }, { source: 'auto' }, { country: 'Wales' }])(
+    'keeps a copy that differs by %j',
+    async fields => {
+      const session = await restartAfterImport([{ ...COPY, ...fields }])
 
-    expect(session.listVisitIds()).toEqual(['visit-0', 'copy'])
+      expect(session.listVisitIds()).toEqual(['visit-0', 'copy'])
+    }
+  )
+
+  it('keeps an identical visit that is saved afterwards', async () => {
+    const session = await restartAfterImport([OTHER_VISIT])
+
+    await session.dispatchActions(saveVisit(COPY))
+
+    expect((await session.restartApp()).listVisitIds()).toEqual(['visit-0', 'copy', 'visit-9999'])
   })
 
   it('does not restore the copy after the original is deleted', async () => {

@@ -1,5 +1,5 @@
 import { selectVisitsByRef } from '../visits'
-import { formatPage, MAX_PAGE_SIZE, PAGE_KIND } from './pages'
+import { formatPage, isUncheckedPage, MAX_PAGE_SIZE, PAGE_KIND } from './pages'
 
 function listChangedRefs(previousVisitsByRef, visitsByRef) {
   if (visitsByRef === previousVisitsByRef) return []
@@ -7,6 +7,11 @@ function listChangedRefs(previousVisitsByRef, visitsByRef) {
     ...Object.keys(previousVisitsByRef).filter(ref => !visitsByRef[ref]),
     ...Object.keys(visitsByRef).filter(ref => visitsByRef[ref] !== previousVisitsByRef[ref])
   ]
+}
+
+function canTakeNewVisit(page) {
+  // Loading drops copies from an unchecked page, so it must hold only imported visits.
+  return page.visitsById.size < MAX_PAGE_SIZE && !isUncheckedPage(page)
 }
 
 /** Assigns visits to pages. `pages` and `visitsByRef` are what is already stored. */
@@ -24,7 +29,7 @@ export function createPageWriter({ pages: storedPages = [], visitsByRef = {}, cr
 
   function allocatePage() {
     const lastPage = pages[pages.length - 1]
-    if (lastPage && lastPage.visitsById.size < MAX_PAGE_SIZE) return lastPage
+    if (lastPage && canTakeNewVisit(lastPage)) return lastPage
 
     const page = { key: createKey(PAGE_KIND), visitsById: new Map() }
     pages.push(page)

@@ -38,13 +38,13 @@ function listPageVisits(pages) {
   return pages.flatMap(page => Array.from(page.visitsById.values()))
 }
 
-function isUncheckedPage(page) {
+export function isUncheckedPage(page) {
   return page.key.includes(UNCHECKED_KEY_SUFFIX)
 }
 
 // An export has no ids, so an imported copy is recognised by its content.
-function getContentKey({ ref, at, type, notes }) {
-  return `${ref} ${at} ${type} ${notes}`
+function getContentKey({ ref, country, at, type, source, notes }) {
+  return `${ref} ${country} ${at} ${type} ${source} ${notes}`
 }
 
 function removeImportedCopies(pages) {

@@ -15,19 +15,9 @@ export function ActionBar({ edges = ['left', 'right', 'bottom'], children }) {
 }
 
 /** Takes Button's props. `weight` is its share of the row's spare width. */
-export function ActionButton({
-  weight = 1,
-  minWidth = MIN_TOUCH_SIZE,
-  isFullWidth = false,
-  ...buttonProps
-}) {
+export function ActionButton({ weight = 1, minWidth = MIN_TOUCH_SIZE, ...buttonProps }) {
   const styles = useStyles(createStyles)
-  return (
-    <Button
-      {...buttonProps}
-      style={[styles.button, { flexGrow: weight, minWidth }, isFullWidth && styles.fullWidth]}
-    />
-  )
+  return <Button {...buttonProps} style={[styles.button, { flexGrow: weight, minWidth }]} />
 }
 
 function createStyles({ colors }) {
@@ -40,7 +30,6 @@ function createStyles({ colors }) {
       gap: SPACE,
       padding: SPACE * 1.5
     },
-    button: { minHeight: SPACE * 6.5 },
-    fullWidth: { width: '100%' }
+    button: { minHeight: SPACE * 6.5 }
   })
 }

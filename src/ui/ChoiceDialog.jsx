@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { SPACE } from '../styles'
 import { Button } from './Button'
 import { Dialog } from './Dialog'
 import { RadioRow } from './RadioRow'
@@ -21,7 +22,7 @@ export function ChoiceDialog({ title, body, options, selectedValue, onSelect, on
       actions={<Button variant="text" label={t('common.cancel')} onPress={onClose} />}
       onDismiss={onClose}
     >
-      <View role="radiogroup" aria-label={title}>
+      <View role="radiogroup" aria-label={title} style={styles.options}>
         {options.map(({ value, ...rowProps }) => (
           <RadioRow
             key={value}
@@ -34,3 +35,6 @@ export function ChoiceDialog({ title, body, options, selectedValue, onSelect, on
     </Dialog>
   )
 }
+
+// With a row's own padding, this aligns the radio buttons with the title.
+const styles = StyleSheet.create({ options: { paddingHorizontal: SPACE } })

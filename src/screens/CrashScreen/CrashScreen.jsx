@@ -16,7 +16,7 @@ export function CrashScreen({ resetErrorBoundary }) {
           title={t('common.crash.title')}
           body={t('common.crash.body')}
         >
-          <Button icon="refresh" label={t('common.crash.retry')} onPress={resetErrorBoundary} />
+          <Button icon="refresh" label={t('common.tryAgain')} onPress={resetErrorBoundary} />
         </EmptyState>
       </ScreenScrollView>
     </View>

@@ -40,13 +40,13 @@ export function ExportScreen({ navigation, route }) {
   )
 
   return (
-    <Screen header={<StackHeader title={t('common.export')} />} footer={footer}>
+    <Screen header={<StackHeader title={t('csvExport.title')} />} footer={footer}>
       {/* A new key returns to the top, where the failure is shown. */}
       <ScreenScrollView key={hasFailed}>
         <ExportBanners hasFailed={hasFailed} />
         {logCounts.visitCount === 0 ? (
           <EmptyState
-            icon="file-export-outline"
+            icon="export-variant"
             title={t('csvExport.empty.title')}
             body={t('csvExport.empty.body')}
           />
@@ -66,7 +66,7 @@ export function ExportScreen({ navigation, route }) {
         )}
         <SectionHeading>{t('csvExport.restore.heading')}</SectionHeading>
         <ListRow
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           title={t('csvImport.title')}
           description={t('csvExport.restore.description')}
           hasChevron
@@ -88,6 +88,6 @@ function useMatchCounts({ query, region }) {
 
 function getButtonLabel(t, visitCount, isExporting) {
   if (isExporting) return t('csvExport.preparing')
-  if (visitCount === 0) return t('csvExport.exportNone')
+  if (visitCount === 0) return t('csvExport.title')
   return t('csvExport.export', { count: visitCount, total: formatCount(visitCount) })
 }

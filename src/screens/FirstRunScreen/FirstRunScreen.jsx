@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react'
-import { BackHandler, Platform } from 'react-native'
+import { useCallback, useState } from 'react'
 
 import { DoubleTapGuard } from '../../ui'
+import { useAndroidBack } from '../hooks'
 import { PermissionStep } from './components/PermissionStep'
 import { StepIndicator } from './components/StepIndicator'
 import { WatchStep } from './components/WatchStep'
@@ -10,15 +10,8 @@ const PERMISSION_NAMES = ['location', 'backgroundLocation', 'notifications']
 
 export function FirstRunScreen() {
   const [stepIndex, setStepIndex] = useState(0)
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return undefined
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1)
-      return true
-    })
-    return () => subscription.remove()
-  }, [stepIndex])
+  const showPreviousStep = useCallback(() => setStepIndex(stepIndex - 1), [stepIndex])
+  useAndroidBack(stepIndex > 0, showPreviousStep)
 
   const permissionName = PERMISSION_NAMES[stepIndex]
   return (

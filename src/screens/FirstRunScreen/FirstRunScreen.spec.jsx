@@ -61,7 +61,7 @@ describe('first run', () => {
   it.each([
     ['Location wasn’t allowed', { location: 'denied' }, 1],
     ['Precise location is needed', { location: 'approximate' }, 1],
-    ['Not allowed all the time', { backgroundLocation: 'blocked' }, 2],
+    ['No logging while locked', { backgroundLocation: 'blocked' }, 2],
     ['Notifications weren’t allowed', { notifications: 'blocked' }, 3]
   ])('shows "%s" for the answers %j', async (expectedTitle, answers, stepCount) => {
     const { permissions } = await renderFirstRun()

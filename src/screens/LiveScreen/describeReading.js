@@ -7,7 +7,12 @@ function describeState(stateName) {
 }
 
 function describeSquare({ status, ref, region, country, isOffshore }) {
-  if (status !== 'valid') return describeState(status)
+  if (status !== 'valid') {
+    return {
+      title: i18n.t(`live.${status}.title`),
+      caption: i18n.t(`common.statusReason.${status}`)
+    }
+  }
   return {
     title: joinDetails(region, country),
     caption: isOffshore ? i18n.t('live.offshoreCaption') : formatPhonetic(ref)

@@ -80,7 +80,7 @@ describe('a square that does not count', () => {
   it.each([
     ['TA99', 'Sea', /There is no land in this square/],
     ['O13', 'Republic of Ireland', /but not the Republic/],
-    ['TW84', 'Outside WAB', /WAB covers the United Kingdom/]
+    ['TW84', 'Outside WAB', /WAB covers the UK/]
   ])('shows %s as %s, with a note instead of actions', async (query, status, note) => {
     await renderLookup(query)
 

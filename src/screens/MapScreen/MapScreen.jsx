@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useMemo, useState } from 'react'
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
@@ -9,25 +8,23 @@ import { selectVisitsByRef } from '../../store'
 import { SPACE } from '../../styles'
 import { useIsLandscape } from '../../ui'
 import { Screen } from '../components'
-import { useFocusedSelector } from '../hooks'
+import { useAndroidBack, useFocusedSelector } from '../hooks'
 import { CollectionMap } from './components/CollectionMap'
-import { ProgressSummary } from './components/ProgressSummary'
+import { MapSummary } from './components/MapSummary'
 import { SquareCard } from './components/SquareCard'
 
 export function MapScreen() {
   const isLandscape = useIsLandscape()
   const visitsByRef = useFocusedSelector(selectVisitsByRef)
   const progress = useMemo(() => getProgress(visitsByRef), [visitsByRef])
-  const [selectedRef, setSelectedRef] = useSelectedRef()
+  const [selectedRef, setSelectedRef] = useState(null)
+  const closeCard = useCallback(() => setSelectedRef(null), [])
+  useAndroidBack(selectedRef !== null, closeCard)
 
   const card = selectedRef && (
-    <SquareCard
-      squareRef={selectedRef}
-      visits={visitsByRef[selectedRef]}
-      onClose={() => setSelectedRef(null)}
-    />
+    <SquareCard squareRef={selectedRef} visits={visitsByRef[selectedRef]} onClose={closeCard} />
   )
-  const summary = <ProgressSummary progress={progress} />
+  const summary = <MapSummary progress={progress} />
 
   return (
     <Screen
@@ -61,22 +58,6 @@ function BottomPanel({ isRaised, children }) {
       <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
     </SafeAreaView>
   )
-}
-
-/** State for the tapped square, which Android's back button clears. */
-function useSelectedRef() {
-  const [selectedRef, setSelectedRef] = useState(null)
-  useFocusEffect(
-    useCallback(() => {
-      if (!selectedRef || Platform.OS !== 'android') return undefined
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedRef(null)
-        return true
-      })
-      return () => subscription.remove()
-    }, [selectedRef])
-  )
-  return [selectedRef, setSelectedRef]
 }
 
 const styles = StyleSheet.create({

@@ -76,7 +76,7 @@ describe('the card of a tapped square', () => {
 
     expect(screen.getByRole('heading', { name: 'Juliett Three Seven' })).toBeOnTheScreen()
     expect(screen.getByText(/^Belfast · County/)).toBeOnTheScreen()
-    expect(screen.getByText('Visited once')).toBeOnTheScreen()
+    expect(screen.getByText('Visited · 1 visit')).toBeOnTheScreen()
   })
 
   it.each([

@@ -6,9 +6,9 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissNewSquareAlert, selectNewSquareAlert } from '../../store'
-import { MAX_BAR_FONT_SCALE, SPACE, useStyles } from '../../styles'
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACE, useStyles } from '../../styles'
 import { formatPhonetic, joinDetails } from '../../tools'
-import { Icon, IconButton } from '../../ui'
+import { Icon, IconButton, useIsLandscape } from '../../ui'
 
 const ALERT_DURATION_MS = 8000
 
@@ -18,6 +18,7 @@ export function NewSquareAlert() {
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
+  const isLandscape = useIsLandscape()
   const alert = useSelector(selectNewSquareAlert)
 
   useEffect(() => {
@@ -34,7 +35,7 @@ export function NewSquareAlert() {
   const textProps = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE, style: styles.text }
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.root}>
-      <View style={styles.row}>
+      <View style={[styles.row, isLandscape && styles.landscapeRow]}>
         <Icon name="star-four-points" color={colors.onAccent} />
         <View role="alert" accessible style={styles.texts}>
           <Text variant="titleMedium" {...textProps}>
@@ -67,7 +68,8 @@ function createStyles({ colors }) {
       paddingRight: SPACE / 2,
       backgroundColor: colors.accent
     },
-    texts: { flex: 1, paddingVertical: SPACE / 2 },
+    landscapeRow: { minHeight: MIN_TOUCH_SIZE },
+    texts: { flex: 1, paddingVertical: SPACE / 4 },
     text: { color: colors.onAccent }
   })
 }

@@ -1,5 +1,7 @@
+export * from './useAndroidBack'
 export * from './useCurrentTimeMs'
 export * from './useFocusedSelector'
+export * from './useLiveReading'
 export * from './usePin'
 export * from './useScrollToField'
 export * from './useServices'

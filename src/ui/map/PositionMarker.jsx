@@ -17,7 +17,7 @@ function getCentredFrame(radius) {
 }
 
 /** The position, accuracy and heading of `fix`, centred on the top left corner of its parent. */
-export function PositionMarker({ view, fix, hasHeading = true, palette }) {
+export function PositionMarker({ view, fix, hasHeading, palette }) {
   const isBeamShown = hasHeading && isMoving(fix) && Number.isFinite(fix.headingDeg)
   const headingDeg = isBeamShown ? getViewHeadingDeg(view, fix) : 0
   const accuracyRadius = Math.min(fix.accuracyM / view.metresPerDp, view.width)

@@ -34,7 +34,7 @@ export function PermissionStep({ name, onDone, children }) {
     const refusedName = lacksForeground ? 'location' : name
     const status = permissions[refusedName]
     const textName = status === 'approximate' ? status : refusedName
-    const retryLabel = t(status === 'blocked' ? 'firstRun.openSettings' : 'firstRun.tryAgain')
+    const retryLabel = t(status === 'blocked' ? 'firstRun.openSettings' : 'common.tryAgain')
     const refusalButtons = (
       <>
         {continueButton}

@@ -12,16 +12,18 @@ const JOURNEY = [
   { ref: 'SW74', type: 'visited' },
   { ref: 'SW73', type: 'visited', stepName: 'location' },
   { ref: 'SW63', type: 'activated', stepName: 'backgroundLocation' },
-  { ref: 'SW53', type: 'visited', stepName: 'notifications' },
+  { ref: 'SW53', type: 'visited', stepName: 'notifications', markerBearingDeg: 115 },
   { ref: 'SW43', type: 'visited', stepName: 'watch' }
 ]
 // From the centre of a square, to keep the marker clear of the town names.
-const MARKER_OFFSET = { distanceM: 2300, bearingDeg: 50 }
+const MARKER_DISTANCE_M = 2300
+const DEFAULT_MARKER_BEARING_DEG = 50
 const DRIVING_WEST = { accuracyM: 5, headingDeg: 265, speedMps: 20 }
 
 export function StepIllustration({ stepName, hasAppIcon }) {
   const currentIndex = JOURNEY.findIndex(entry => entry.stepName === stepName)
-  const { ref } = JOURNEY[currentIndex]
+  const { ref, markerBearingDeg = DEFAULT_MARKER_BEARING_DEG } = JOURNEY[currentIndex]
+  const markerOffset = { distanceM: MARKER_DISTANCE_M, bearingDeg: markerBearingDeg }
   const visitsByRef = Object.fromEntries(
     JOURNEY.slice(0, currentIndex).map(entry => [entry.ref, [entry]])
   )
@@ -30,7 +32,7 @@ export function StepIllustration({ stepName, hasAppIcon }) {
       <GridMap
         centreRef={ref}
         highlightedRef={ref}
-        fix={{ ...getDestination(getSquareCentre(ref), MARKER_OFFSET), ...DRIVING_WEST }}
+        fix={{ ...getDestination(getSquareCentre(ref), markerOffset), ...DRIVING_WEST }}
         visitsByRef={visitsByRef}
         style={styles.map}
       />

@@ -33,7 +33,7 @@ export function ImportActions({
     readFailed: [choose],
     preview: visitCount > 0 ? [cancel, save] : [choose],
     saving: [{ label: t('csvImport.actions.saving'), isBusy: true }],
-    saveFailed: [cancel, { ...save, icon: 'refresh', label: t('csvImport.actions.retry') }],
+    saveFailed: [cancel, { ...save, icon: 'refresh', label: t('common.tryAgain') }],
     done: [
       {
         icon: 'notebook-outline',

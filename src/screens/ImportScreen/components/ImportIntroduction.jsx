@@ -17,7 +17,7 @@ export function ImportIntroduction() {
     <ScreenScrollView>
       <View style={styles.hero}>
         <EmptyState
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           title={t('csvImport.choose.title')}
           body={t('csvImport.choose.body')}
         />

@@ -28,4 +28,4 @@ export function LiveMap({ reading, hasBoundaryBanner }) {
   )
 }
 
-const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: SPACE * 24 } })
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: SPACE * 20 } })

@@ -16,7 +16,7 @@ export function StorageBanner() {
   function renderBanner(name, actions) {
     return (
       <Banner
-        icon="database-alert"
+        icon="database-alert-outline"
         tone="error"
         title={t(`live.banners.${name}.title`)}
         body={t(`live.banners.${name}.body`)}
@@ -33,7 +33,7 @@ export function StorageBanner() {
   }
   if (damagedEntries.length > 0 && !isDamageDismissed) {
     return renderBanner('damaged', [
-      { label: t('live.banners.details'), onPress: () => navigation.navigate('Settings') },
+      { label: t('common.details'), onPress: () => navigation.navigate('Settings') },
       { label: t('common.close'), onPress: () => setIsDamageDismissed(true) }
     ])
   }

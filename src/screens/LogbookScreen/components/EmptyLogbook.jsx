@@ -39,7 +39,7 @@ export function EmptyLogbook() {
         />
         <Button
           variant="text"
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           label={t('logbook.empty.import')}
           onPress={() => navigation.navigate('Import')}
         />

@@ -12,6 +12,7 @@ import {
   joinDetails
 } from '../../../tools'
 import { Icon, SquareRow, VISIT_TYPE_ICONS } from '../../../ui'
+import { formatVisitCount } from '../../components'
 import { useSetting } from '../../hooks'
 
 const NO_BREAK_SPACE = '\u00A0'
@@ -36,7 +37,7 @@ export const LoggedSquareRow = memo(function LoggedSquareRow({
     region,
     squareLabel,
     t('logbook.firstVisit', { date }),
-    t('logbook.visitCount', { count: visits.length }),
+    formatVisitCount(visits.length),
     isActivated && t('logbook.activated')
   ]
 

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next'
 
 import { getLogState } from '../../../logbook'
 import { selectSquareVisits } from '../../../store'
-import { formatCount, formatUtcDate, joinDetails } from '../../../tools'
+import { formatUtcDate } from '../../../tools'
 import { ListRow, VISIT_TYPE_ICONS } from '../../../ui'
+import { formatLogState } from '../../components'
 import { useFocusedSelector } from '../../hooks'
 
 export function LoggedRow({ squareRef }) {
@@ -13,17 +14,13 @@ export function LoggedRow({ squareRef }) {
   const visits = useFocusedSelector(state => selectSquareVisits(state, squareRef))
   const logState = getLogState(visits)
   if (logState === 'needed') {
-    return <ListRow icon="star-four-points-outline" title={t('lookup.notLogged')} />
+    return <ListRow icon="star-four-points-outline" title={formatLogState(visits)} />
   }
 
-  const count = visits.length
   return (
     <ListRow
       icon={VISIT_TYPE_ICONS[logState]}
-      title={joinDetails(
-        t(`common.visitType.${logState}`),
-        t('lookup.visitCount', { count, formattedCount: formatCount(count) })
-      )}
+      title={formatLogState(visits)}
       description={t('lookup.firstVisit', { date: formatUtcDate(visits[0].at) })}
       hasChevron
       onPress={() => navigation.navigate('SquareDetail', { ref: squareRef })}

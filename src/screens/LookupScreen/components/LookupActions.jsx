@@ -30,7 +30,7 @@ export function LookupActions({ match }) {
       />
       <ActionButton
         icon="plus"
-        label={t('lookup.logVisit')}
+        label={t('common.logVisit')}
         weight={2}
         onPress={() => navigation.navigate('VisitForm', { ref, country })}
       />

@@ -3,22 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { getOffsetRef, parseReference } from '../../../geo'
-import { selectLive } from '../../../store'
 import { SPACE } from '../../../styles'
-import { SECOND_MS } from '../../../tools'
-import { getLiveReading } from '../../../tracking'
 import { EmptyState, SectionHeading } from '../../../ui'
-import { useCurrentTimeMs, useFocusedSelector } from '../../hooks'
+import { useLiveReading } from '../../hooks'
 import { NearbyTile } from './NearbyTile'
 
-const STALENESS_CHECK_INTERVAL_MS = 10 * SECOND_MS
 const OFFSETS = [-1, 0, 1]
 
 /** The square of the last fix among its eight neighbours, or an introduction if it has none. */
 export function NearbySquares({ onOpenSquare }) {
   const { t } = useTranslation()
-  const live = useFocusedSelector(selectLive)
-  const { square, isStale } = getLiveReading(live, useCurrentTimeMs(STALENESS_CHECK_INTERVAL_MS))
+  const { square, isStale } = useLiveReading()
   if (!square?.ref) {
     return (
       <EmptyState

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
 import { parseReference } from '../../../geo'
-import { getLogState } from '../../../logbook'
 import {
   CONTENT_COLUMN,
   FONT_FAMILIES,
@@ -12,8 +11,9 @@ import {
   SPACE,
   useStyles
 } from '../../../styles'
-import { formatCount, formatPhonetic, formatSquareLabel, joinDetails } from '../../../tools'
+import { formatPhonetic, formatSquareLabel, joinDetails } from '../../../tools'
 import { ActionBar, ActionButton, IconButton, SecondaryText, StatusBadge } from '../../../ui'
+import { formatLogState } from '../../components'
 import { usePin, useSetting } from '../../hooks'
 
 export function SquareCard({ squareRef, visits = [], onClose }) {
@@ -23,12 +23,7 @@ export function SquareCard({ squareRef, visits = [], onClose }) {
   const { status, region } = parseReference(squareRef)
   const location = joinDetails(formatSquareLabel(squareRef, distanceUnit), region)
   const description =
-    status === 'valid'
-      ? t(`map.logState.${getLogState(visits)}`, {
-          count: visits.length,
-          formattedCount: formatCount(visits.length)
-        })
-      : t(`map.notValid.${status}`)
+    status === 'valid' ? formatLogState(visits) : t(`common.statusReason.${status}`)
 
   return (
     <View style={styles.root}>
@@ -71,12 +66,12 @@ function SquareActions({ squareRef, isValid }) {
       <ActionButton
         variant="tonal"
         icon="information-outline"
-        label={t('map.details')}
+        label={t('common.details')}
         onPress={() => navigation.navigate('SquareDetail', { ref: squareRef })}
       />
       <ActionButton
         icon="plus"
-        label={t('map.logVisit')}
+        label={t('common.logVisit')}
         isDisabled={!isValid}
         onPress={() => navigation.navigate('VisitForm', { ref: squareRef })}
       />

@@ -13,7 +13,7 @@ export function ClearAllSetting() {
   return (
     <>
       <ListRow
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={t('settings.clear.title')}
         isDanger
         onPress={() => setIsOpen(true)}

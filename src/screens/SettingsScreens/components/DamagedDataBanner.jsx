@@ -22,7 +22,7 @@ export function DamagedDataBanner() {
   const name = hasText ? 'damaged' : 'unreadable'
   return (
     <Banner
-      icon="database-alert"
+      icon="database-alert-outline"
       tone="error"
       title={t(`settings.${name}.title`)}
       body={t(`settings.${name}.body`)}

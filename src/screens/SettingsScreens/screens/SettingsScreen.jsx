@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { INTERVAL_OPTIONS_SEC, selectPermissions } from '../../../store'
-import { formatUtcDateTime } from '../../../tools'
+import { formatUtcDate } from '../../../tools'
 import { ListRow, SecondaryText, SectionHeading } from '../../../ui'
 import { Screen, ScreenScrollView, StackHeader } from '../../components'
 import { useSetting } from '../../hooks'
@@ -23,8 +23,8 @@ export function SettingsScreen({ navigation }) {
     status => status !== 'granted'
   ).length
   const exportDescription = lastExportAt
-    ? t('settings.export.last', { date: formatUtcDateTime(lastExportAt) })
-    : t('settings.export.never')
+    ? t('csvExport.backup.last', { date: formatUtcDate(lastExportAt) })
+    : t('csvExport.backup.never')
 
   return (
     <Screen header={<StackHeader title={t('common.settings')} />}>
@@ -61,14 +61,14 @@ export function SettingsScreen({ navigation }) {
         <SectionHeading>{t('settings.sections.data')}</SectionHeading>
         <ListRow
           icon="export-variant"
-          title={t('settings.export.title')}
+          title={t('csvExport.title')}
           description={exportDescription}
           hasChevron
           onPress={() => navigation.navigate('Export')}
         />
         <ListRow
           icon="tray-arrow-down"
-          title={t('settings.import.title')}
+          title={t('csvImport.title')}
           description={t('settings.import.description')}
           hasChevron
           onPress={() => navigation.navigate('Import')}

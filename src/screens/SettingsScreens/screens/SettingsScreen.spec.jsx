@@ -65,7 +65,7 @@ describe('settings', () => {
   it('shows the date of the last export', async () => {
     await openSettings({ settings: { lastExportAt: '2027-01-02T09:15:00.000Z' } })
 
-    expect(screen.getByText('Last backup 09:15z 2 Jan 2027')).toBeOnTheScreen()
+    expect(screen.getByText('Last backup 2 Jan 2027')).toBeOnTheScreen()
   })
 
   it('shares the text of a damaged page', async () => {

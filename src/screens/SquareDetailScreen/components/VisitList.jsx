@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native'
 
 import { selectSquareVisits } from '../../../store'
 import { SPACE } from '../../../styles'
-import { formatCount } from '../../../tools'
 import { SecondaryText, SectionHeading } from '../../../ui'
-import { ScreenList, SquareFacts, SquareNotice } from '../../components'
+import { ScreenList, SquareFacts, SquareNotice, formatVisitCount } from '../../components'
 import { useFocusedSelector } from '../../hooks'
 import { SquareSummary } from './SquareSummary'
 import { VisitRow } from './VisitRow'
@@ -23,11 +22,7 @@ export function VisitList({ square, map, onOpenSquare }) {
       {map}
       <SquareSummary square={square} visits={visits} />
       <SquareNotice square={square} onOpenSquare={onOpenSquare} />
-      {count > 0 && (
-        <SectionHeading>
-          {t('squareDetail.visitCount', { count, formattedCount: formatCount(count) })}
-        </SectionHeading>
-      )}
+      {count > 0 && <SectionHeading>{formatVisitCount(count)}</SectionHeading>}
       {count === 0 && square.status === 'valid' && (
         <>
           <SectionHeading>{t('squareDetail.noVisits')}</SectionHeading>

@@ -30,7 +30,7 @@ export function FormLayout({ isNew, canSave, onSave, onDelete, children }) {
   const header = (
     <StackHeader
       isModal
-      title={t(isNew ? 'visitForm.addTitle' : 'visitForm.editTitle')}
+      title={t(isNew ? 'common.logVisit' : 'visitForm.editTitle')}
       trailing={isLandscape && appBarButtons}
     />
   )

@@ -8,7 +8,7 @@ import { formatCount } from '../../../tools'
 import { ListRow, Totals } from '../../../ui'
 
 /** `progress` is a result of getProgress. */
-export function ProgressSummary({ progress: { overall, loggedLargeSquareCount } }) {
+export function MapSummary({ progress: { overall, loggedLargeSquareCount } }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const totals = [
@@ -28,7 +28,7 @@ export function ProgressSummary({ progress: { overall, loggedLargeSquareCount } 
       <Divider />
       <ListRow
         icon="chart-box-outline"
-        title={t('map.progress')}
+        title={t('progress.title')}
         description={t('map.progressHelp')}
         hasChevron
         onPress={() => navigation.navigate('Progress')}

@@ -1,10 +1,13 @@
 import { useEffect, useRef, useState } from 'react'
 
-import { refreshPermissions } from '../src/store'
+import { i18n } from '../src/i18n'
+import { refreshPermissions, selectPermissions } from '../src/store'
+import { joinDetails } from '../src/tools'
 import { POSITIONS, ROUTES } from './positions'
 import { SCENARIOS } from './scenarios'
 
 const POLL_INTERVAL_MS = 500
+const DEFAULT_SCENARIO_LABEL = 'Default drive'
 const PERMISSION_VALUES = {
   location: ['granted', 'approximate', 'denied', 'blocked'],
   backgroundLocation: ['granted', 'denied', 'blocked'],
@@ -35,9 +38,9 @@ export function Panel({ scenarioName }) {
         <h1>Squarewave preview</h1>
         <Select
           label="Scenario"
-          options={Object.keys(SCENARIOS)}
-          defaultValue={scenarioName}
-          onSelect={name => window.location.assign(`?scenario=${name}`)}
+          options={[DEFAULT_SCENARIO_LABEL, ...Object.keys(SCENARIOS)]}
+          value={scenarioName || DEFAULT_SCENARIO_LABEL}
+          onSelect={openScenario}
         />
         <Checkbox label="Landscape" onToggle={setIsLandscape} />
         {preview && <Controls {...preview} />}
@@ -45,6 +48,10 @@ export function Panel({ scenarioName }) {
       </aside>
     </main>
   )
+}
+
+function openScenario(name) {
+  window.location.search = name === DEFAULT_SCENARIO_LABEL ? '' : `scenario=${name}`
 }
 
 function Controls({ receiver, services, store }) {
@@ -60,6 +67,11 @@ function Controls({ receiver, services, store }) {
         onToggle={isLocked => services.appState.setForeground(!isLocked)}
       />
       <h2>GPS</h2>
+      <Checkbox
+        label="Location switched on"
+        isInitiallyChecked={services.location.isEnabled}
+        onToggle={services.location.setEnabled}
+      />
       <Select
         label="Position"
         options={[...Object.keys(POSITIONS), 'No signal']}
@@ -72,14 +84,19 @@ function Controls({ receiver, services, store }) {
       />
       <Select
         label="Accuracy (m)"
-        options={[6, 18, 60, 240]}
+        options={[6, 18, 60, 240, 3000]}
+        value={receiver.getAccuracyM()}
         onSelect={value => receiver.setAccuracyM(Number(value))}
       />
       <h2>Permissions</h2>
+      {services.permissions.openedSettings.length > 0 && (
+        <p>The app opened the phone’s settings. These controls stand in for them.</p>
+      )}
       {Object.entries(PERMISSION_VALUES).map(([name, values]) => (
         <Select
           key={name}
-          label={name}
+          label={i18n.t(`settings.permissions.${name}.title`)}
+          value={selectPermissions(store.getState())[name]}
           options={values}
           onSelect={value => setPermission(name, value)}
         />
@@ -89,10 +106,11 @@ function Controls({ receiver, services, store }) {
 }
 
 function Outputs({ clipboard, files, notifier, speech, watchNotification, widget }) {
+  const snapshot = widget.snapshots.at(-1)
   const linesByHeading = {
     'Watch notification': [watchNotification.content?.title],
-    Widget: [JSON.stringify(widget.snapshots.at(-1))],
-    Notified: notifier.alerts.map(({ title, body }) => `${title}: ${body}`),
+    Widget: [joinDetails(snapshot?.ref, snapshot?.statusLabel, snapshot?.isStale && 'stale')],
+    Notified: notifier.alerts.map(({ title, body }) => joinDetails(title, body)),
     Spoken: speech.spokenTexts,
     Copied: clipboard.copiedTexts,
     Shared: files.sharedFiles.map(({ filename }) => filename)
@@ -105,11 +123,12 @@ function Outputs({ clipboard, files, notifier, speech, watchNotification, widget
   ))
 }
 
-function Select({ label, options, defaultValue = '', onSelect }) {
+/** Without `value` it is a menu of actions, so that the same option can be chosen again. */
+function Select({ label, options, value = '', onSelect }) {
   return (
     <label>
       {label}
-      <select defaultValue={defaultValue} onChange={event => onSelect(event.target.value)}>
+      <select value={value} onChange={event => onSelect(event.target.value)}>
         <option value="" disabled>
           Choose…
         </option>
@@ -121,11 +140,15 @@ function Select({ label, options, defaultValue = '', onSelect }) {
   )
 }
 
-function Checkbox({ label, onToggle }) {
+function Checkbox({ label, isInitiallyChecked = false, onToggle }) {
   return (
     <label>
       {label}
-      <input type="checkbox" onChange={event => onToggle(event.target.checked)} />
+      <input
+        type="checkbox"
+        defaultChecked={isInitiallyChecked}
+        onChange={event => onToggle(event.target.checked)}
+      />
     </label>
   )
 }

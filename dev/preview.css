@@ -41,8 +41,15 @@ body,
   visibility: hidden;
 }
 
+/* A browser scrolls an `overflow: hidden` box to reveal a control, which a phone never does. */
+[data-testid='collection-map'] {
+  overflow: clip !important;
+}
+
 .preview {
   flex: 1;
+  min-width: 0;
+  padding: 0 16px;
   display: flex;
   align-items: center;
   justify-content: center;
@@ -81,6 +88,10 @@ body,
 .preview h2 {
   margin: 16px 0 4px;
   font: 15px RobotoSlab-Medium;
+}
+.preview p {
+  margin: 0 0 4px;
+  color: light-dark(#6b4700, #ffd98a);
 }
 .preview label {
   display: flex;

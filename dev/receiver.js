@@ -48,6 +48,7 @@ export function startReceiver(location) {
       routeFixes = generateRouteFixes(waypoints)
       emitNextFix()
     },
+    getAccuracyM: () => accuracyM,
     setAccuracyM(nextAccuracyM) {
       accuracyM = nextAccuracyM
     }

@@ -46,6 +46,12 @@ export function createFakeLocation(clock) {
       listeners.onFix({ lat, lon, timestamp, ...DEFAULT_FIX_FIELDS, ...fixFields })
     },
 
+    /** Moves the phone's location switch. Switching it off ends a running watch with an error. */
+    setEnabled(isEnabled) {
+      location.isEnabled = isEnabled
+      if (!isEnabled) location.emitError('disabled')
+    },
+
     emitError(reason) {
       listeners?.onError({ reason })
     },

@@ -18,6 +18,13 @@ async function openCentredMap(page) {
   return { x: x + width / 2, y: y + height / 2 }
 }
 
+async function dragMapRight(page, { x, y }) {
+  await page.mouse.move(x - 150, y)
+  await page.mouse.down()
+  await page.mouse.move(x + 150, y, { steps: 20 })
+  await page.mouse.up()
+}
+
 test('a tap on the Map tab shows the card of that square', async ({ page }) => {
   const { x, y } = await openCentredMap(page)
 
@@ -27,16 +34,21 @@ test('a tap on the Map tab shows the card of that square', async ({ page }) => {
   await expect(page.getByText('Dorchester · Dorset')).toBeVisible()
 })
 
-test('a drag draws the squares that it reveals, and selects none', async ({ page }) => {
-  const { x, y } = await openCentredMap(page)
+test('a drag draws the squares that it reveals', async ({ page }) => {
+  const centre = await openCentredMap(page)
   await expect(getMapLabel(page, 'SY28')).toHaveCount(0)
 
-  await page.mouse.move(x - 150, y)
-  await page.mouse.down()
-  await page.mouse.move(x + 150, y, { steps: 20 })
-  await page.mouse.up()
+  await dragMapRight(page, centre)
 
   await expect(getMapLabel(page, 'SY28')).toBeVisible()
+})
+
+test('a drag selects no square', async ({ page }) => {
+  const centre = await openCentredMap(page)
+
+  await dragMapRight(page, centre)
+  await getMapLabel(page, 'SY28').waitFor()
+
   await expect(page.getByRole('button', { name: 'Details' })).toHaveCount(0)
 })
 

@@ -1,7 +1,6 @@
 import { pressButton } from '../pageActions.mjs'
 
 const SCENARIO_NAMES = [
-  'new-square',
   'belfast',
   'jersey',
   'offshore',
@@ -22,6 +21,12 @@ export const STATES = [
   { name: 'live-near-edge', scenario: 'near-edge', hasAllLayouts: true },
   { name: 'live-permission-denied', scenario: 'permission-denied', hasAllLayouts: true },
   ...SCENARIO_NAMES.map(scenario => ({ name: `live-${scenario}`, scenario })),
+  {
+    name: 'live-new-square',
+    scenario: 'new-square',
+    hasAllLayouts: true,
+    prepare: page => page.getByText('New square SY78').waitFor()
+  },
   {
     name: 'live-signal-lost',
     scenario: 'driving',

@@ -62,6 +62,13 @@ function suggestReferences(query) {
     .flatMap(matchReference)
 }
 
+// Two grid letters probably start a reference. A single letter more often starts a name.
+function listSuggestions(query) {
+  const references = suggestReferences(query)
+  const settlements = suggestSettlements(query)
+  return query.trim().length > 1 ? [...references, ...settlements] : [...settlements, ...references]
+}
+
 /**
  * Lists the squares that `query` could mean, best first, as
  * `{ ref, kind, name, region, country, status, position }`.
@@ -75,7 +82,8 @@ export function searchSquares(query) {
     matchReference(query) ??
     matchGridReference(query) ??
     matchCoordinates(query) ??
-    matchLocator(query) ?? [...suggestSettlements(query), ...suggestReferences(query)]
+    matchLocator(query) ??
+    listSuggestions(query)
   )
 }
 

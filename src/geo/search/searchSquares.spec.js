@@ -43,6 +43,13 @@ describe('searchSquares with a reference', () => {
     expect(searchRefs('sy7')).toEqual(['SY77', 'SY78', 'SY79'])
   })
 
+  it.each([
+    ['sy', 'reference'],
+    ['j', 'settlement']
+  ])('for %p, suggests a %s first', (query, expectedKind) => {
+    expect(searchSquares(query)[0].kind).toBe(expectedKind)
+  })
+
   it.each(['', '  ', 'ZZ9', 'ZZ99', 'ZZ 123 456'])('finds nothing for %p', query => {
     expect(searchSquares(query)).toEqual([])
   })

@@ -12,9 +12,10 @@ const CREDIT_NAMES = ['os', 'osni', 'osm', 'geonames', 'wavelog']
 
 export function AboutScreen() {
   const { t } = useTranslation()
+  // The page holds no control, so tabIndex lets a hardware keyboard scroll it.
   return (
     <Screen header={<StackHeader title={t('settings.about.title')} />}>
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         <View style={styles.identity}>
           <AppIcon />
           <Text variant="headlineMedium" style={styles.centred}>

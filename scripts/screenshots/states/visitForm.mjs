@@ -17,11 +17,16 @@ function openTimePicker(page) {
   return page.getByRole('button', { name: 'Time (UTC)' }).click()
 }
 
-async function enterTime(page, text) {
+async function enterTime(page, text, lastButtonName = 'OK') {
   await openTimePicker(page)
   await pressButton(page, 'Type the time')
   await page.getByRole('textbox', { name: '24-hour time' }).fill(text)
-  await pressButton(page, 'OK')
+  await pressButton(page, lastButtonName)
+}
+
+// Before noon the hand crosses a number of the inner ring, and axe takes it for its background.
+function showAfternoonClock(page) {
+  return enterTime(page, '1405', 'Show the clock')
 }
 
 async function closeWithChanges(page) {
@@ -36,7 +41,7 @@ export const STATES = [
   { name: 'keyboard', finish: page => openKeyboard(page, 'Notes'), hasAllLayouts: true },
   { name: 'date-picker', finish: openDatePicker, hasAllLayouts: true },
   { name: 'year-picker', finish: openYearPicker },
-  { name: 'time-picker', finish: openTimePicker, hasAllLayouts: true },
+  { name: 'time-picker', finish: showAfternoonClock, hasAllLayouts: true },
   { name: 'time-typed', finish: page => enterTime(page, '2460') },
   { name: 'future-time', buttonName: 'Add visit', finish: page => enterTime(page, '2359') },
   { name: 'discard', finish: closeWithChanges }
